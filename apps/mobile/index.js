@@ -1,0 +1,3 @@
+import './src/zodSetup';
+import './src/theme/web.css';
+import 'expo-router/entry';

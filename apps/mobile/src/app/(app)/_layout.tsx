@@ -1,0 +1,17 @@
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
+import { SignedInShell } from '@/components/shell';
+import { useSession } from '@/services/api';
+
+/** Every route in this group needs a sign-in, and is returned to after one. */
+export default function GuardedLayout() {
+  const token = useSession((session) => session.token);
+  return token ? <SignedInShell key={token} /> : <ToSignIn />;
+}
+
+function ToSignIn() {
+  const [wanted] = useState(useUnstableGlobalHref());
+  // After Sign out the next person starts at Home, not on the last one's page.
+  const left = useSession((session) => session.ended === 'left');
+  return <Redirect href={{ pathname: '/sign-in', params: left || wanted === '/' ? {} : { next: wanted } }} />;
+}

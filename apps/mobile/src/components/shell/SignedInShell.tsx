@@ -1,0 +1,47 @@
+import { Slot, Stack } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useViewport } from '@/hooks/useViewport';
+import { useFreshPerson } from '@/services/accounts';
+import { palette } from '@/theme';
+import { Sidebar } from './Sidebar';
+import { TabBar } from './TabBar';
+
+/** A phone stacks its pages; a browser has its own history, and keeps only the current page. */
+export function Pages() {
+  if (Platform.OS === 'web') return <Slot />;
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }} />;
+}
+
+function useKeyboardShown() {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const watches = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => watches.forEach((watch) => watch.remove());
+  }, []);
+  return shown;
+}
+
+export function SignedInShell() {
+  const { isDesktop } = useViewport();
+  const keyboardShown = useKeyboardShown();
+  useFreshPerson();
+
+  return (
+    <View style={[styles.fill, isDesktop && styles.beside]}>
+      {isDesktop && <Sidebar />}
+      <View role="main" style={styles.fill}>
+        <Pages />
+      </View>
+      {!isDesktop && !keyboardShown && <TabBar />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  beside: { flexDirection: 'row' },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Glyph, Touch, Txt } from '@/components/ui';
+import { useWords } from '@/i18n';
+import { corners, palette, space } from '@/theme';
+import { useDestinations } from './destinations';
+import { destinationVia } from './Sidebar';
+
+export function TabBar() {
+  const { t } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  const { tabs, currentTab } = useDestinations();
+
+  return (
+    <View role="navigation" aria-label={t('shell.navigation')} style={[styles.bar, { paddingBottom: bottom }]}>
+      {tabs.map(({ href, icon, label, tabLabel, Badge }) => {
+        const here = href === currentTab?.href;
+        const ink = here ? palette.accent : palette.supporting;
+        return (
+          <Touch
+            key={href}
+            href={href}
+            via={destinationVia}
+            aria-current={here ? 'page' : undefined}
+            accessibilityState={{ selected: here }}
+            style={styles.tab}
+          >
+            <View style={[styles.icon, here && styles.here]}>
+              <Glyph name={icon} size={24} color={ink} />
+              {Badge && (
+                <View style={styles.badge}>
+                  <Badge />
+                </View>
+              )}
+            </View>
+            <Txt variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {t(tabLabel ?? label)}
+            </Txt>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.cardBorder },
+  // Tabs share the spare width, so a long word gets more room than a short one.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    paddingHorizontal: 2,
+    outlineOffset: -3,
+  },
+  icon: { paddingHorizontal: space.md, paddingVertical: 3, borderRadius: corners.round },
+  here: { backgroundColor: palette.accentTint },
+  badge: { position: 'absolute', top: -space.xs, left: 28 },
+});

@@ -1,0 +1,40 @@
+import { roles, type Role } from '@laeretid/domain';
+import { usePathname, type Href } from 'expo-router';
+import type { ComponentType } from 'react';
+import type { GlyphName } from '@/components/ui';
+import type { TextKey } from '@/i18n';
+import { useMe } from '@/services/api';
+
+export type Destination = {
+  href: Href & string;
+  icon: GlyphName;
+  label: TextKey;
+  roles: readonly Role[];
+  /** A shorter label for the tab bar, which has room for about eleven letters. */
+  tabLabel?: TextKey;
+  /** Renders a `CountBadge`. */
+  Badge?: ComponentType;
+};
+
+/** The sidebar, the tab bar and the More page, in order of importance. */
+const destinations: readonly Destination[] = [
+  { href: '/', icon: 'home', label: 'shell.home', roles },
+  { href: '/profile', icon: 'person', label: 'shell.profile', roles },
+];
+
+const more: Destination = { href: '/more', icon: 'more', label: 'shell.more', roles };
+const MAX_TABS = 5;
+
+export function useDestinations() {
+  const { role } = useMe();
+  const pathname = usePathname();
+  const all = destinations.filter((destination) => destination.roles.includes(role));
+  const overflow = all.length > MAX_TABS ? all.slice(MAX_TABS - 1) : [];
+  const tabs = overflow.length > 0 ? [...all.slice(0, MAX_TABS - 1), more] : all;
+
+  const [current] = [...all, more]
+    .filter(({ href }) => pathname === href || pathname.startsWith(`${href}/`))
+    .sort((a, b) => b.href.length - a.href.length);
+
+  return { all, tabs, overflow, current, currentTab: current && overflow.includes(current) ? more : current };
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useViewport } from '@/hooks/useViewport';
+import { palette, space } from '@/theme';
+import { Txt } from './Txt';
+
+export type Fact = { label: string; value: ReactNode; wide?: boolean };
+
+/** Labelled values in columns. A fact with no value is left out. */
+export function Facts({ items }: { items: readonly (Fact | false)[] }) {
+  const { isRoomy } = useViewport();
+  const facts = items.filter((fact): fact is Fact => !!fact && (!!fact.value || fact.value === 0));
+  return (
+    <View style={styles.facts}>
+      {facts.map(({ label, value, wide }) => (
+        <View key={label} style={[styles.fact, { width: wide ? '100%' : isRoomy ? '33.3%' : '50%' }]}>
+          <Txt variant="supporting">{label}</Txt>
+          {typeof value === 'object' ? (
+            value
+          ) : (
+            <Txt selectable color={palette.title} style={styles.value}>
+              {value}
+            </Txt>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
+  fact: { gap: 2, paddingRight: space.md, alignItems: 'flex-start' },
+  value: { maxWidth: '100%', fontWeight: '500' },
+});

@@ -1,0 +1,5 @@
+import type { Catalogue } from '../catalogue';
+
+export const home = {
+  'home.greeting': 'Hello, {name}',
+} satisfies Catalogue<'home'>;

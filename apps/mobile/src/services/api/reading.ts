@@ -1,0 +1,76 @@
+import type { Endpoint, EndpointReply, Page } from '@laeretid/domain';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { requestEndpoint, type AnyInput, type CallArguments } from './call';
+
+/** What `QueryGate` needs of a query. */
+export type Loadable<Data> = { data: Data | undefined; error: Error | null; isPaused: boolean; refetch: () => unknown };
+
+export type PagedList<Item> = Loadable<Item[]> & { hasMore: boolean; isLoadingMore: boolean; loadMore: () => void };
+
+type ReadOptions = {
+  enabled?: boolean;
+  refetchInterval?: number;
+  staleTime?: number;
+  /** Keep the last answer on screen while one for new input loads. */
+  keepPrevious?: boolean;
+};
+
+export const readKey = (endpoint: Endpoint, input: unknown) => [endpoint.path, input ?? {}] as const;
+
+/** Reads one endpoint, cached by its path and input. */
+export function useRead<E extends Endpoint>(endpoint: E, ...[input, options]: CallArguments<E, ReadOptions>) {
+  const { keepPrevious, ...rest }: ReadOptions = options ?? {};
+  return useQuery<EndpointReply<E>>({
+    queryKey: readKey(endpoint, input),
+    queryFn: async ({ signal }) => (await requestEndpoint<EndpointReply<E>>(endpoint, input, { signal })).data,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...rest,
+  });
+}
+
+type ItemOf<E extends Endpoint> = EndpointReply<E> extends { items: (infer Item)[] } ? Item : never;
+
+export type ListSource<Item> = {
+  key: readonly unknown[];
+  fetchPage: (cursor?: string, signal?: AbortSignal) => Promise<Page<Item>>;
+};
+
+/** Names a list endpoint with its filters, for `usePagedList` and `RecordBox`. */
+export function listSource<E extends Endpoint>(
+  endpoint: E,
+  ...[input]: CallArguments<E, never>
+): ListSource<ItemOf<E>> {
+  const given = (input ?? {}) as AnyInput;
+  return {
+    key: [...readKey(endpoint, input), 'pages'],
+    fetchPage: async (cursor, signal) =>
+      (await requestEndpoint<Page<ItemOf<E>>>(endpoint, { ...given, query: { ...given.query, cursor } }, { signal }))
+        .data,
+  };
+}
+
+export function usePagedList<Item>(
+  source: ListSource<Item>,
+  { keepPrevious = true, ...rest }: ReadOptions = {},
+): PagedList<Item> {
+  const query = useInfiniteQuery({
+    queryKey: source.key,
+    queryFn: ({ pageParam, signal }) => source.fetchPage(pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    ...rest,
+  });
+  // Offline, the rows of the previous filter would stay for good and pass for this one's.
+  const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
+
+  return {
+    data: pages?.flatMap((page) => page.items),
+    error: query.error,
+    isPaused: query.isPaused,
+    refetch: query.refetch,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+  };
+}

@@ -1,0 +1,20 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  margin: 0;
+  overflow: hidden;
+  background: #fff3d8;
+}
+#root {
+  display: flex;
+}
+
+/* Each control takes the ring's colour from the theme. */
+:where(:focus-visible) {
+  outline-style: solid;
+  outline-width: 3px;
+  outline-offset: 2px;
+}
