@@ -1,0 +1,13 @@
+import type { ProblemWording } from '../problems/wording';
+
+export const accountProblems = {
+  wrong_credentials: { status: 401, en: 'Wrong e-mail or password.', nb: 'Feil e-post eller passord.' },
+  invalid_code: {
+    en: 'This code is wrong, used or expired. Ask your training office for a new one.',
+    nb: 'Koden er feil, brukt eller utløpt. Be opplæringskontoret om en ny.',
+  },
+  invalid_setup_code: {
+    en: 'This set-up link is used or expired. Restart the server to get a new one.',
+    nb: 'Oppsettslenken er brukt eller utløpt. Start serveren på nytt for å få en ny.',
+  },
+} as const satisfies Record<string, ProblemWording>;

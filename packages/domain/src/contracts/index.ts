@@ -1,0 +1,6 @@
+export * from './api';
+export * from './editing';
+export * from './lifecycle';
+export * from './schemas';
+export * from './status';
+export * from './terms';

@@ -1,0 +1,100 @@
+import { addDays, earlierOf, type IsoDate } from '../dates';
+import { refuse, refuseAny, refuseField } from '../problems';
+import type { Contract } from './schemas';
+import { hasEnded, type ContractStatus } from './status';
+import { contractDateProblems, daysAway } from './terms';
+
+const allowedFrom = {
+  activate: ['draft'],
+  suspend: ['active'],
+  resume: ['suspended'],
+  cancel: ['draft', 'active', 'suspended'],
+  complete: ['active'],
+} satisfies Record<string, ContractStatus[]>;
+
+export type ContractAction = keyof typeof allowedFrom;
+
+export const allowsContractAction = (status: ContractStatus, action: ContractAction): boolean =>
+  allowedFrom[action].some((from) => from === status);
+
+export function assertContractOpen(contract: { status: ContractStatus }): void {
+  if (hasEnded(contract.status)) refuse('contract_read_only');
+}
+
+/** Notes and evaluation text need a contract that has not ended, and an apprentice who has not been erased. */
+export function assertContractTakesText(contract: Pick<Contract, 'status' | 'apprenticeDeleted'>): void {
+  assertContractOpen(contract);
+  if (contract.apprenticeDeleted) refuse('apprentice_deleted');
+}
+
+function assertAllowed(contract: Contract, action: ContractAction): void {
+  assertContractOpen(contract);
+  if (!allowsContractAction(contract.status, action)) refuse(`cannot_${action}`);
+}
+
+function dayOfAction(date: IsoDate | null | undefined, today: IsoDate): IsoDate {
+  if (date && date > today) refuseField('date', 'date_in_future');
+  return date ?? today;
+}
+
+interface Dated {
+  date?: IsoDate | null;
+}
+
+// Each function below gives the contract as the action leaves it, or refuses.
+
+export function activated(contract: Contract, now: string): Contract {
+  assertAllowed(contract, 'activate');
+  return { ...contract, status: 'active', activatedAt: now };
+}
+
+export function suspended(contract: Contract, { date }: Dated, today: IsoDate): Contract {
+  assertAllowed(contract, 'suspend');
+  const firstDayAway = dayOfAction(date, today);
+  const lastReturn = contract.breaks.at(-1)?.firstDayBack;
+  if (lastReturn && firstDayAway < lastReturn) refuseField('date', 'before_last_return', { date: lastReturn });
+  assertNotBeforeStart(contract, firstDayAway, today);
+  return {
+    ...contract,
+    status: 'suspended',
+    breaks: [...contract.breaks, { firstDayAway, firstDayBack: null, movesDueDates: false }],
+  };
+}
+
+export interface Resumption extends Dated {
+  extendEndDate?: boolean;
+  moveDueDates?: boolean;
+}
+
+export function resumed(contract: Contract, resumption: Resumption, today: IsoDate): Contract {
+  assertAllowed(contract, 'resume');
+  const { firstDayAway } = contract.breaks.at(-1) ?? refuse('cannot_resume');
+  const firstDayBack = dayOfAction(resumption.date, today);
+  if (firstDayBack < firstDayAway) refuseField('date', 'before_first_day_away', { date: firstDayAway });
+  const ended = { firstDayAway, firstDayBack, movesDueDates: resumption.moveDueDates ?? false };
+  const endDate = resumption.extendEndDate ? addDays(contract.endDate, daysAway(ended)) : contract.endDate;
+  refuseAny(contractDateProblems({ ...contract, endDate }));
+  return { ...contract, status: 'active', endDate, breaks: [...contract.breaks.slice(0, -1), ended] };
+}
+
+// A contract that has not begun can only be given a date before its start, since no date lies in the future.
+function assertNotBeforeStart({ startDate }: Contract, day: IsoDate, today: IsoDate): void {
+  if (day < startDate && startDate <= today) refuseField('date', 'before_contract_start', { date: startDate });
+}
+
+function lastDayOf(contract: Contract, date: IsoDate | null | undefined, today: IsoDate): IsoDate {
+  const day = dayOfAction(date, today);
+  // The eve of the start is allowed: the apprentice never turned up.
+  assertNotBeforeStart(contract, addDays(day, 1), today);
+  return earlierOf(day, contract.endDate);
+}
+
+export function cancelled(contract: Contract, { date, reason }: Dated & { reason: string }, today: IsoDate): Contract {
+  assertAllowed(contract, 'cancel');
+  return { ...contract, status: 'cancelled', cancelReason: reason, lastDay: lastDayOf(contract, date, today) };
+}
+
+export function completed(contract: Contract, { date }: Dated, today: IsoDate): Contract {
+  assertAllowed(contract, 'complete');
+  return { ...contract, status: 'completed', lastDay: lastDayOf(contract, date, today) };
+}

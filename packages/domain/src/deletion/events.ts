@@ -1,0 +1,2 @@
+export const deletionHistoryActions = {} as const;
+export const deletionNoticeKinds = {} as const;

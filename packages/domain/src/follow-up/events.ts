@@ -1,0 +1,2 @@
+export const followUpHistoryActions = {} as const;
+export const followUpNoticeKinds = {} as const;

@@ -1,0 +1,2 @@
+export const grantHistoryActions = {} as const;
+export const grantHistoryFields = {} as const;

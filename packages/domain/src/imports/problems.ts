@@ -1,0 +1,3 @@
+import type { ProblemWording } from '../problems/wording';
+
+export const importProblems = {} as const satisfies Record<string, ProblemWording>;

@@ -1,0 +1,3 @@
+import type { ProblemWording } from '../problems/wording';
+
+export const messageProblems = {} as const satisfies Record<string, ProblemWording>;

@@ -1,0 +1,4 @@
+export * from './catalogue';
+export * from './problem';
+export * from './refusal';
+export type { ProblemWording } from './wording';
