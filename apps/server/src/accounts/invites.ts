@@ -1,0 +1,88 @@
+import {
+  fillIn,
+  nextUpdatedAt,
+  refuseField,
+  type Invite,
+  type Language,
+  type Phrase,
+  type SignedIn,
+} from '@laeretid/domain';
+import { changeOffice, type Change, type Services } from '../core';
+import { recordHistory } from '../history/record';
+import { queueMail } from '../mail/outbox';
+import { renamePerson } from '../people/rename';
+import { holderOfCode, issueCode, withdrawCodes } from './codes';
+import { hashPassword } from './credentials';
+import { beginSignIn } from './sign-ins';
+import { throttled } from './throttle';
+
+const inviteSubject: Phrase = { en: 'Invite to Læretid from {office}', nb: 'Invitasjon til Læretid fra {office}' };
+const inviteBody: Phrase = {
+  en: '{office} has invited you to Læretid. Open the link within 14 days to choose a password:',
+  nb: '{office} har invitert deg til Læretid. Åpne lenken innen 14 dager for å velge passord:',
+};
+
+/** Replaces any earlier invite. It goes by e-mail where that is set up, unless `byMail` is false. */
+export async function invitePerson(
+  change: Change,
+  person: { id: string; language: Language },
+  { byMail = true } = {},
+): Promise<Invite> {
+  const { db, officeId } = change;
+  await withdrawCodes(db, person.id);
+  const { name: office } = await db
+    .selectFrom('organisations')
+    .select('name')
+    .where('id', '=', officeId)
+    .executeTakeFirstOrThrow();
+  const [subject, body] = [
+    fillIn(inviteSubject[person.language], { office }),
+    fillIn(inviteBody[person.language], { office }),
+  ];
+  const mailed = byMail && (await queueMail(change, [{ personId: person.id, subject, body, codePurpose: 'invite' }]));
+  await recordHistory(change, [{ action: 'person_invited', personId: person.id }]);
+  return { ...(await issueCode(change, 'invite', person.id)), mailed };
+}
+
+const wrongCode = () => refuseField('code', 'invalid_code');
+
+/** Finds the holder of an invite or reset code. Wrong codes from one address are throttled. */
+export function checkCode(services: Services, address: string, purpose: 'invite' | 'reset', code: string) {
+  return throttled(services, ['code', address], async () => {
+    return (await holderOfCode(services.database.reader, services.clock().toISOString(), purpose, code)) ?? wrongCode();
+  });
+}
+
+export interface Joining {
+  name: string;
+  passwordHash: string;
+  language?: Language;
+}
+
+export async function join(
+  change: Change,
+  person: { id: string; updatedAt: string },
+  { name, passwordHash, language }: Joining,
+): Promise<void> {
+  await withdrawCodes(change.db, person.id);
+  await renamePerson(change.db, person.id, name);
+  await change.db
+    .updateTable('persons')
+    .set({ status: 'active', passwordHash, language, updatedAt: nextUpdatedAt(person, change.now) })
+    .where('id', '=', person.id)
+    .execute();
+}
+
+export async function acceptInvite(
+  services: Services,
+  address: string,
+  { code, password, ...chosen }: { code: string; password: string; name: string; language?: Language },
+): Promise<SignedIn> {
+  const { officeId } = await checkCode(services, address, 'invite', code);
+  const passwordHash = await hashPassword(password);
+  return changeOffice(services, { officeId }, async (change) => {
+    const person = (await holderOfCode(change.db, change.now, 'invite', code)) ?? wrongCode();
+    await join(change, person, { ...chosen, passwordHash });
+    return beginSignIn(change, services.credentials, person.id);
+  });
+}

@@ -1,0 +1,70 @@
+import {
+  activated,
+  cancelled,
+  completed,
+  refuse,
+  resumed,
+  runningStatuses,
+  suspended,
+  type Contract,
+  type IsoDate,
+  type Resumption,
+} from '@laeretid/domain';
+import type { Writing } from '../core';
+import { isAnyOf } from '../database';
+import { namesOfParties } from './drafting';
+import { getContract } from './queries';
+import { saveContract } from './store';
+
+interface Dated {
+  date?: IsoDate | null;
+}
+
+export async function activateContract(context: Writing, id: string): Promise<Contract> {
+  const before = await getContract(context, id);
+  const after = activated(before, context.now);
+  await namesOfParties(context, before);
+  const running = await context
+    .see('contracts')
+    .select('contracts.id')
+    .where('contracts.apprenticeId', '=', before.apprenticeId)
+    .where(isAnyOf('contracts.status', runningStatuses))
+    .executeTakeFirst();
+  if (running) refuse('already_has_active_contract');
+  return saveContract(context, before, after, { action: 'contract_activated' });
+}
+
+export async function suspendContract(context: Writing, id: string, input: Dated): Promise<Contract> {
+  const before = await getContract(context, id);
+  const after = suspended(before, input, context.today);
+  return saveContract(context, before, after, {
+    action: 'contract_suspended',
+    facts: { firstDayAway: after.breaks.at(-1)?.firstDayAway },
+  });
+}
+
+export async function resumeContract(context: Writing, id: string, input: Resumption): Promise<Contract> {
+  const before = await getContract(context, id);
+  const after = resumed(before, input, context.today);
+  return saveContract(context, before, after, {
+    action: 'contract_resumed',
+    facts: { firstDayBack: after.breaks.at(-1)?.firstDayBack },
+  });
+}
+
+export async function cancelContract(
+  context: Writing,
+  id: string,
+  input: Dated & { reason: string },
+): Promise<Contract> {
+  const before = await getContract(context, id);
+  return saveContract(context, before, cancelled(before, input, context.today), {
+    action: 'contract_cancelled',
+    reason: input.reason,
+  });
+}
+
+export async function completeContract(context: Writing, id: string, input: Dated): Promise<Contract> {
+  const before = await getContract(context, id);
+  return saveContract(context, before, completed(before, input, context.today), { action: 'contract_completed' });
+}

@@ -1,0 +1,23 @@
+import { clearExpiredAccess } from './accounts/daily';
+import { changeOffice, type Change, type Services } from './core';
+import { remindOfDeletionDeadlines } from './deletion/daily';
+import { watchDueDates } from './evaluations/daily';
+import { clearUnattachedFiles } from './files/daily';
+import { remindOfNextSteps } from './follow-up/daily';
+
+const steps: ((change: Change) => Promise<void>)[] = [
+  watchDueDates,
+  remindOfNextSteps,
+  remindOfDeletionDeadlines,
+  clearUnattachedFiles,
+];
+
+/** Runs just after midnight in Oslo and at every start. A second run on one day changes nothing. */
+export async function runDailyJob(services: Services): Promise<void> {
+  await clearExpiredAccess(services);
+  for (const { id } of await services.database.reader.selectFrom('offices').select('id').execute()) {
+    await changeOffice(services, { officeId: id }, async (change) => {
+      for (const step of steps) await step(change);
+    });
+  }
+}

@@ -1,0 +1,7 @@
+export * from './batches';
+export * from './count';
+export type * from './engine';
+export * from './open';
+export * from './paging';
+export * from './search';
+export type { Tables } from './tables';

@@ -1,0 +1,43 @@
+import { fields, refuseField, type Page, type PageQuery } from '@laeretid/domain';
+import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { z } from 'zod';
+
+export interface Ordering<Row> {
+  /** Text columns that are never null and together unique, each with the name under which the query selects it. */
+  by: Record<string, keyof Row>;
+  direction?: 'asc' | 'desc';
+}
+
+function readCursor(cursor: string, length: number): string[] {
+  try {
+    return z
+      .array(fields.text(2_000))
+      .length(length)
+      .parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    return refuseField('cursor', 'invalid_cursor');
+  }
+}
+
+/** One page, found by the last row's sort values, so that a late page costs what the first does. */
+export async function fetchPage<DB, TB extends keyof DB, Row, Item>(
+  query: SelectQueryBuilder<DB, TB, Row>,
+  { by, direction = 'asc' }: Ordering<Row>,
+  { limit, cursor }: PageQuery,
+  present: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const columns = Object.keys(by).map((column) => sql.ref(column));
+  let page = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query).limit(limit + 1);
+  if (cursor) {
+    const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+    page = page.where(sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, columns.length))})`);
+  }
+  const rows = (await page.execute()) as Row[];
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(present),
+    nextCursor: last
+      ? Buffer.from(JSON.stringify(Object.values(by).map((name) => last[name]))).toString('base64url')
+      : null,
+  };
+}

@@ -1,0 +1,36 @@
+import { isSubmitted, runningStatuses, type HomeContract } from '@laeretid/domain';
+import { contractsWithNames, presentContract } from '../contracts/queries';
+import type { Reading } from '../core';
+import { groupBy, isAnyOf } from '../database';
+
+/** A company's running contracts by name, or all of an apprentice's, the latest first. */
+export async function ownContracts(context: Reading): Promise<HomeContract[]> {
+  const { see, actor } = context;
+  const contracts = contractsWithNames(context);
+  const [rows, dueDates, open] = await Promise.all([
+    actor.role === 'apprentice'
+      ? contracts.orderBy('contracts.startDate', 'desc').execute()
+      : contracts.where(isAnyOf('contracts.status', runningStatuses)).orderBy('contracts.sortKey').execute(),
+    see('next_due_dates').selectAll().execute(),
+    see('evaluations')
+      .select(['id', 'contractId', 'periodNo', 'dueDate', 'status'])
+      .where('evaluations.status', '!=', 'acknowledged')
+      .orderBy('dueDate')
+      .execute(),
+  ]);
+  const nextDueDates = new Map(dueDates.map(({ contractId, dueDate }) => [contractId, dueDate]));
+  const openByContract = groupBy(open, ({ contractId }) => contractId);
+
+  return rows.map((row) => {
+    const evaluations = openByContract.get(row.id) ?? [];
+    const dueDate = runningStatuses.includes(row.status) && nextDueDates.get(row.id);
+    const next = evaluations.find(({ status }) => !isSubmitted(status));
+    return {
+      ...presentContract(context, row),
+      nextEvaluation: dueDate ? { dueDate, id: next?.id ?? null, status: next?.status ?? null } : null,
+      awaitingAcknowledgement: evaluations
+        .filter(({ status }) => status === 'submitted')
+        .map(({ id, periodNo, dueDate }) => ({ id, periodNo, dueDate })),
+    };
+  });
+}

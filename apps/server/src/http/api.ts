@@ -1,0 +1,89 @@
+import { erasuresHeader, fields, parseOrRefuse, refuse, type Endpoint } from '@laeretid/domain';
+import contentDisposition from 'content-disposition';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Actor } from '../access';
+import { actorOfToken } from '../accounts/sign-ins';
+import type { FileReply, NamedBytes, Services } from '../core';
+import type { Workers } from '../core/workers';
+import { routes } from '../routes';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    actor: Actor | null;
+  }
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
+
+async function readUpload(request: FastifyRequest): Promise<NamedBytes> {
+  const part = request.isMultipart() ? await request.file() : undefined;
+  if (part?.fieldname !== 'file') refuse('file_missing');
+  return { name: part.filename, bytes: await part.toBuffer() };
+}
+
+async function readInput(endpoint: Endpoint, request: FastifyRequest) {
+  const { id } = request.params as { id?: string };
+  return {
+    id: id === undefined ? undefined : (fields.id.safeParse(id).data ?? refuse('not_found')),
+    query: endpoint.query && parseOrRefuse(endpoint.query, request.query),
+    body: endpoint.body && parseOrRefuse(endpoint.body, request.body ?? {}),
+    file: endpoint.upload && (await readUpload(request)),
+  };
+}
+
+function sendFile(reply: FastifyReply, { name, contentType, bytes }: FileReply): FastifyReply {
+  return reply
+    .type(contentType)
+    .header('content-disposition', contentDisposition(name))
+    .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+}
+
+/** Gives each route the same steps: sign-in, role, rate limit, validation, handler. */
+export function mountApi(app: FastifyInstance, services: Services, workers?: Workers): void {
+  app.decorateRequest('actor', null);
+
+  // An action with no input may come with a JSON content type and no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  const countRequest = app.createRateLimit({
+    max: services.settings.rateLimit,
+    timeWindow: '1 minute',
+    keyGenerator: (request) => request.actor?.id ?? '',
+  });
+
+  async function admit({ roles }: Endpoint, request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    reply.header('cache-control', 'no-store');
+    if (roles === 'anyone') return;
+    const actor = await actorOfToken(services, /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
+    request.actor = actor;
+    reply.header(erasuresHeader, actor.erasureCount);
+    const usage = await countRequest(request);
+    if (!usage.isAllowed && usage.isExceeded) {
+      reply.header('retry-after', usage.ttlInSeconds);
+      refuse('too_many_requests');
+    }
+    if (!roles.includes(actor.role)) refuse('forbidden');
+  }
+
+  for (const route of routes) {
+    const { endpoint } = route;
+    app.route({
+      method: endpoint.method,
+      url: `/api${endpoint.path}`,
+      config: { endpoint },
+      onRequest: (request, reply) => admit(endpoint, request, reply),
+      async handler(request, reply) {
+        const input = await readInput(endpoint, request);
+        const caller = { actor: request.actor, address: request.ip };
+        const result = await (route.offThread && workers
+          ? workers.run(route, caller, input)
+          : route.run(services, caller, input));
+        return endpoint.response === 'file' ? sendFile(reply, result as FileReply) : result;
+      },
+    });
+  }
+}

@@ -1,0 +1,5 @@
+import type { Reading } from '../core';
+
+export async function countUnreadMessages(_context: Reading): Promise<number> {
+  return 0;
+}

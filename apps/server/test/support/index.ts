@@ -1,0 +1,4 @@
+export * from './client';
+export * from './office';
+export * from './server';
+export * from './stand-in';
