@@ -1,4 +1,4 @@
-import { roles, type Role } from '@laeretid/domain';
+import { adminOnly, roles, type Role } from '@laeretid/domain';
 import { usePathname, type Href } from 'expo-router';
 import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/ui';
@@ -19,6 +19,17 @@ export type Destination = {
 /** The sidebar, the tab bar and the More page, in order of importance. */
 const destinations: readonly Destination[] = [
   { href: '/', icon: 'home', label: 'shell.home', roles },
+  { href: '/apprentices', icon: 'apprentice', label: 'shell.apprentices', roles: ['admin', 'company_contact'] },
+  { href: '/contracts', icon: 'contract', label: 'shell.contracts', tabLabel: 'shell.contractsTab', roles: adminOnly },
+  { href: '/evaluations', icon: 'evaluation', label: 'shell.evaluations', tabLabel: 'shell.evaluationsTab', roles },
+  { href: '/follow-up', icon: 'followUp', label: 'shell.followUp', roles: ['admin', 'apprentice'] },
+  { href: '/grants', icon: 'grant', label: 'shell.grants', roles: adminOnly },
+  { href: '/companies', icon: 'company', label: 'shell.companies', roles: adminOnly },
+  { href: '/messages', icon: 'message', label: 'shell.messages', roles },
+  { href: '/notices', icon: 'notice', label: 'shell.notices', roles },
+  { href: '/people', icon: 'people', label: 'shell.people', roles: adminOnly },
+  { href: '/deletion-requests', icon: 'privacy', label: 'shell.deletionRequests', roles: adminOnly },
+  { href: '/settings', icon: 'settings', label: 'shell.settings', roles: adminOnly },
   { href: '/profile', icon: 'person', label: 'shell.profile', roles },
 ];
 
