@@ -22,7 +22,7 @@ export { PageFrame } from './PageFrame';
 export { goBack, type PageTitleProps } from './PageTitle';
 export { PageSection, Panel } from './Panel';
 export { CountBadge, Pill, type PillProps } from './Pill';
-export { QueryGate } from './QueryGate';
+export { QueryGate, readableData } from './QueryGate';
 export { confirm } from './question';
 export { useReveal } from './Scroller';
 export { TabStrip } from './TabStrip';

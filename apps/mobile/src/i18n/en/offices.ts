@@ -1,3 +1,5 @@
 import type { Catalogue } from '../catalogue';
 
-export const offices = {} satisfies Catalogue<'offices'>;
+export const offices = {
+  'offices.trade': 'Trade',
+} satisfies Catalogue<'offices'>;

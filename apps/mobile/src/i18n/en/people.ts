@@ -1,3 +1,7 @@
 import type { Catalogue } from '../catalogue';
 
-export const people = {} satisfies Catalogue<'people'>;
+export const people = {
+  'people.apprentice': 'Apprentice',
+  'people.tab.contract': 'Contract',
+  'people.contractShown': 'Contract shown',
+} satisfies Catalogue<'people'>;

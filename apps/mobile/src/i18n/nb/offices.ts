@@ -1,3 +1,5 @@
 import type { offices as english } from '../en/offices';
 
-export const offices: typeof english = {};
+export const offices: typeof english = {
+  'offices.trade': 'Lærefag',
+};

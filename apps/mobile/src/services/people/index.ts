@@ -1,0 +1,29 @@
+import { contractsApi, peopleApi, type EndpointInput } from '@laeretid/domain';
+import { listSource, send, usePagedList, useRead } from '../api';
+
+type PeopleFilter = EndpointInput<typeof peopleApi.list>['query'];
+type BodyOf<Name extends 'create' | 'update'> = EndpointInput<(typeof peopleApi)[Name]>['body'];
+
+/** Reads nothing without an id. */
+export const usePerson = (id: string | null | undefined) => useRead(peopleApi.get, { id: id ?? '' }, { enabled: !!id });
+
+export const searchPeople = (query: PeopleFilter) => listSource(peopleApi.list, { query });
+
+export const searchApprentices = (q?: string) => searchPeople({ role: 'apprentice', q });
+
+export const searchAdministrators = (q?: string) => searchPeople({ role: 'admin', q });
+
+export const usePeople = (filter: PeopleFilter) => usePagedList(searchPeople(filter));
+
+export const useContractsOf = (apprenticeId: string) =>
+  useRead(contractsApi.list, { query: { apprenticeId, limit: 500 } });
+
+export const invitePerson = (body: BodyOf<'create'>) => send(peopleApi.create, { body });
+
+export const updatePerson = (id: string, body: BodyOf<'update'>) => send(peopleApi.update, { id, body });
+
+export const renewInvite = (id: string) => send(peopleApi.renewInvite, { id });
+
+export const deactivatePerson = (id: string) => send(peopleApi.deactivate, { id });
+
+export const reactivatePerson = (id: string) => send(peopleApi.reactivate, { id });
