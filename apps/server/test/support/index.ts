@@ -1,4 +1,5 @@
 export * from './client';
+export * from './documents';
 export * from './office';
 export * from './server';
 export * from './stand-in';
