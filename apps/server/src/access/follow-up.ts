@@ -1,16 +1,56 @@
-import type { Db } from '../database';
-import type { Actor } from './actor';
-import { visibleContractIds } from './contracts';
+import { runningStatuses } from '@laeretid/domain';
+import { sql } from 'kysely';
+import { isAnyOf, type Db } from '../database';
+import { officeAdminsOnly, type Actor } from './actor';
+import { visibleContractIds, visibleContracts } from './contracts';
 
 export function visibleNotes(db: Db, actor: Actor) {
-  const notes = db.selectFrom('notes');
-  if (actor.role === 'admin') return notes.where('notes.officeId', '=', actor.officeId);
-  const onOwnContracts = notes.where('notes.contractId', 'in', visibleContractIds(db, actor));
-  return actor.role === 'company_contact'
-    ? onOwnContracts.where('notes.officeOnly', '=', 0)
-    : onOwnContracts.where((eb) =>
-        eb.or([eb('notes.visibleToApprentice', '=', 1), eb('notes.authorId', '=', actor.id)]),
-      );
+  const notes = db.selectFrom('notes').where('notes.officeId', '=', actor.officeId);
+  if (actor.role === 'admin') return notes;
+  return notes
+    .where('notes.contractId', 'in', visibleContractIds(db, actor))
+    .where((eb) =>
+      eb.or([
+        eb('notes.authorId', '=', actor.id),
+        eb.and([
+          eb('notes.withdrawnAt', 'is', null),
+          actor.role === 'company_contact' ? eb('notes.officeOnly', '=', 0) : eb('notes.visibleToApprentice', '=', 1),
+        ]),
+      ]),
+    );
 }
 
-export const followUpVisibility = { notes: visibleNotes };
+/** Each running contract's last contact, counting only the notes that the actor sees, up to the given day. */
+function silences(db: Db, actor: Actor, today: string) {
+  const contacts = visibleNotes(db, actor)
+    .where('notes.withdrawnAt', 'is', null)
+    .where(isAnyOf('notes.authorRole', ['admin', 'company_contact']))
+    .select(['notes.contractId', sql<string | null>`max(case when date <= ${today} then date end)`.as('lastContact')])
+    .groupBy('notes.contractId');
+  const since = sql<string>`coalesce(contacts."lastContact", contracts."startDate")`;
+  return visibleContracts(db, actor)
+    .leftJoin(contacts.as('contacts'), 'contacts.contractId', 'contracts.id')
+    .where(isAnyOf('contracts.status', runningStatuses))
+    .select(['contracts.id', 'contracts.companyId', 'contacts.lastContact', since.as('since')]);
+}
+
+export const followUpVisibility = {
+  notes: visibleNotes,
+  note_versions: (db: Db, actor: Actor) =>
+    db.selectFrom('note_versions').where(officeAdminsOnly('note_versions', actor)),
+  /** `narrow` comes before each company's longest silence is found. */
+  silences:
+    (db: Db, actor: Actor) =>
+    (today: string, narrow: (all: ReturnType<typeof silences>) => ReturnType<typeof silences>, byCompany: boolean) =>
+      db.selectFrom(
+        db
+          .selectFrom(narrow(silences(db, actor, today)).as('narrowed'))
+          .selectAll()
+          .select(
+            (byCompany ? sql<string>`min(since) over (partition by "companyId")` : sql<string>`since`).as(
+              'companySince',
+            ),
+          )
+          .as('silences'),
+      ),
+};
