@@ -1,1 +1,6 @@
-export {};
+export * from './api';
+export * from './columns';
+export * from './layout';
+export * from './plan';
+export * from './rows';
+export type * from './sheet';
