@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { codeAlphabet, codeLifetimeMs, normaliseCode, type CodePurpose } from '@laeretid/domain';
 import type { Surroundings } from '../core';
-import type { Db } from '../database';
+import { inBatches, insertAll, type Db } from '../database';
 import { digest } from './credentials';
 
 type Context = Pick<Surroundings, 'now' | 'settings'> & { db: Db };
@@ -14,20 +14,25 @@ export interface IssuedCode {
 
 const randomGroup = () => Array.from({ length: 4 }, () => codeAlphabet[randomInt(codeAlphabet.length)]).join('');
 
-/** A one-time code of 80 random bits, short enough to type. Only its hash is stored. */
-export async function issueCode(
+/** A one-time code of 80 random bits, short enough to type, for each holder. Only its hash is stored. */
+export async function issueCodes<const T extends readonly (string | null)[]>(
   { db, now, settings }: Context,
   purpose: CodePurpose,
-  personId: string | null,
-): Promise<IssuedCode> {
-  const code = Array.from({ length: 4 }, randomGroup).join('-');
+  personIds: T,
+) {
   const expiresAt = new Date(Date.parse(now) + codeLifetimeMs[purpose]).toISOString();
-  await db
-    .insertInto('codes')
-    .values({ id: digest(normaliseCode(code)), purpose, personId, expiresAt })
-    .execute();
-  return { code, url: `${settings.publicUrl}/${purpose}/${code}`, expiresAt };
+  const made = personIds.map((personId) => ({ personId, code: Array.from({ length: 4 }, randomGroup).join('-') }));
+  await insertAll(
+    db,
+    'codes',
+    made.map(({ personId, code }) => ({ id: digest(normaliseCode(code)), purpose, personId, expiresAt })),
+  );
+  const issued = made.map(({ code }) => ({ code, url: `${settings.publicUrl}/${purpose}/${code}`, expiresAt }));
+  return issued as { [K in keyof T]: IssuedCode };
 }
+
+export const issueCode = async (context: Context, purpose: CodePurpose, personId: string | null): Promise<IssuedCode> =>
+  (await issueCodes(context, purpose, [personId]))[0];
 
 export const liveCode = (db: Db, now: string, purpose: CodePurpose, typed: string) =>
   db
@@ -53,7 +58,9 @@ export const holderOfCode = (db: Db, now: string, purpose: CodePurpose, typed: s
     .executeTakeFirst();
 
 /** Makes the person's codes useless, and drops the unsent mail that would carry new ones. */
-export async function withdrawCodes(db: Db, personId: string): Promise<void> {
-  await db.deleteFrom('codes').where('personId', '=', personId).execute();
-  await db.deleteFrom('outbox').where('personId', '=', personId).where('codePurpose', 'is not', null).execute();
+export async function withdrawCodes(db: Db, ...personIds: string[]): Promise<void> {
+  await inBatches(personIds, async (ids) => {
+    await db.deleteFrom('codes').where('personId', 'in', ids).execute();
+    return db.deleteFrom('outbox').where('personId', 'in', ids).where('codePurpose', 'is not', null).execute();
+  });
 }

@@ -11,7 +11,7 @@ import { changeOffice, type Change, type Services } from '../core';
 import { recordHistory } from '../history/record';
 import { queueMail } from '../mail/outbox';
 import { renamePerson } from '../people/rename';
-import { holderOfCode, issueCode, withdrawCodes } from './codes';
+import { holderOfCode, issueCodes, withdrawCodes } from './codes';
 import { hashPassword } from './credentials';
 import { beginSignIn } from './sign-ins';
 import { throttled } from './throttle';
@@ -22,27 +22,42 @@ const inviteBody: Phrase = {
   nb: '{office} har invitert deg til Læretid. Åpne lenken innen 14 dager for å velge passord:',
 };
 
-/** Replaces any earlier invite. It goes by e-mail where that is set up, unless `byMail` is false. */
-export async function invitePerson(
+interface Guest {
+  id: string;
+  language: Language;
+}
+
+/** Replaces any earlier invites, in the order given. They go by e-mail where that is set up, unless `byMail` is false. */
+export async function invitePeople<const T extends readonly Guest[]>(
   change: Change,
-  person: { id: string; language: Language },
+  people: T,
   { byMail = true } = {},
-): Promise<Invite> {
+) {
   const { db, officeId } = change;
-  await withdrawCodes(db, person.id);
+  const ids = people.map(({ id }) => id);
+  await withdrawCodes(db, ...ids);
   const { name: office } = await db
     .selectFrom('organisations')
     .select('name')
     .where('id', '=', officeId)
     .executeTakeFirstOrThrow();
-  const [subject, body] = [
-    fillIn(inviteSubject[person.language], { office }),
-    fillIn(inviteBody[person.language], { office }),
-  ];
-  const mailed = byMail && (await queueMail(change, [{ personId: person.id, subject, body, codePurpose: 'invite' }]));
-  await recordHistory(change, [{ action: 'person_invited', personId: person.id }]);
-  return { ...(await issueCode(change, 'invite', person.id)), mailed };
+  const mails = people.map(({ id, language }) => ({
+    personId: id,
+    subject: fillIn(inviteSubject[language], { office }),
+    body: fillIn(inviteBody[language], { office }),
+    codePurpose: 'invite' as const,
+  }));
+  const mailed = byMail && (await queueMail(change, mails));
+  await recordHistory(
+    change,
+    ids.map((personId) => ({ action: 'person_invited', personId })),
+  );
+  const codes = await issueCodes(change, 'invite', ids);
+  return codes.map((code) => ({ ...code, mailed })) as { [K in keyof T]: Invite };
 }
+
+export const invitePerson = async (change: Change, person: Guest, options?: { byMail?: boolean }): Promise<Invite> =>
+  (await invitePeople(change, [person], options))[0];
 
 const wrongCode = () => refuseField('code', 'invalid_code');
 
