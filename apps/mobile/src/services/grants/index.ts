@@ -1,0 +1,78 @@
+import {
+  grantClaimsApi,
+  grantPeriodsApi,
+  grantRatesApi,
+  grantSharesApi,
+  grantSummaryApi,
+  type ClaimInput,
+  type ClaimSelection,
+  type Endpoint,
+  type EndpointInput,
+  type GrantDocumentFormat,
+  type GrantPeriodFilter,
+  type GrantRate,
+  type GrantRateInput,
+  type GrantRateProposal,
+  type GrantShare,
+  type GrantShareInput,
+  type MonthRange,
+} from '@laeretid/domain';
+import { listSource, saveFile, send, usePagedList, useRead } from '../api';
+
+type BodyOf<E extends Endpoint> = EndpointInput<E> extends { body: infer Body } ? Body : never;
+
+// Figures for other months must never pass for these while they load.
+const exact = { keepPrevious: false };
+
+export const useGrantRates = () => useRead(grantRatesApi.list, { query: { limit: 500 } });
+export const useGrantChoices = () => useRead(grantRatesApi.choices);
+export const useRateEffect = (body: GrantRateProposal) =>
+  useRead(grantRatesApi.preview, { body }, { enabled: !!(body.id ?? body.rate) });
+export const saveRate = (body: GrantRateInput, stored?: GrantRate) =>
+  stored
+    ? send(grantRatesApi.update, { id: stored.id, body: { ...body, updatedAt: stored.updatedAt } })
+    : send(grantRatesApi.create, { body });
+export const removeRate = (id: string) => send(grantRatesApi.remove, { id }, { leaving: true });
+
+export const useGrantPeriods = (query: GrantPeriodFilter & { limit?: number }) =>
+  usePagedList(listSource(grantPeriodsApi.list, { query }), exact);
+export const claimPeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.claim>) =>
+  send(grantPeriodsApi.claim, { id, body });
+export const payPeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.pay>) =>
+  send(grantPeriodsApi.pay, { id, body });
+export const rejectPeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.reject>) =>
+  send(grantPeriodsApi.reject, { id, body });
+export const settlePeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.settle>) =>
+  send(grantPeriodsApi.settle, { id, body });
+export const reopenPeriod = (id: string) => send(grantPeriodsApi.reopen, { id });
+
+export const useGrantOverview = () => useRead(grantSummaryApi.overview);
+export const useYearSummary = (year: number) => useRead(grantSummaryApi.year, { query: { year } });
+export const useCompanyTotals = (year: number) =>
+  usePagedList(listSource(grantSummaryApi.companies, { query: { year, limit: 25 } }), exact);
+export const useContractGrantTotals = (id: string) => useRead(grantSummaryApi.contract, { id });
+
+export type ReviewFocus = 'withoutRate' | 'deletedApprentices';
+
+export const useClaimPreview = (query: ClaimSelection) => useRead(grantClaimsApi.preview, { query });
+export const useClaimReview = (selection: ClaimSelection, only?: ReviewFocus) =>
+  usePagedList(listSource(grantClaimsApi.review, { query: { ...selection, only } }), exact);
+export const createClaim = (body: ClaimInput) => send(grantClaimsApi.create, { body }, { leaving: true });
+export const useClaims = () => usePagedList(listSource(grantClaimsApi.list));
+export const useClaim = (id: string) => useRead(grantClaimsApi.get, { id });
+export const useClaimRows = (id: string, query: { q?: string; differing?: boolean }) =>
+  usePagedList(listSource(grantClaimsApi.rows, { id, query }));
+export const payClaim = (id: string, body: BodyOf<typeof grantClaimsApi.pay>) => send(grantClaimsApi.pay, { id, body });
+export const saveClaimDocument = (id: string, format: GrantDocumentFormat) =>
+  saveFile(grantClaimsApi.document, { id, query: { format } });
+
+export const useGrantShares = () => usePagedList(listSource(grantSharesApi.list));
+export const saveShare = (body: GrantShareInput, stored?: GrantShare) =>
+  stored
+    ? send(grantSharesApi.update, { id: stored.id, body: { ...body, updatedAt: stored.updatedAt } })
+    : send(grantSharesApi.create, { body });
+export const removeShare = (id: string) => send(grantSharesApi.remove, { id });
+export const useStatements = (query: MonthRange) =>
+  usePagedList(listSource(grantSharesApi.statements, { query }), exact);
+export const saveStatement = (id: string, months: MonthRange, format: GrantDocumentFormat) =>
+  saveFile(grantSharesApi.document, { id, query: { ...months, format } });
