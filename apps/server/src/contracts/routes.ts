@@ -1,6 +1,7 @@
-import { contractsApi } from '@laeretid/domain';
+import { attentionApi, contractsApi } from '@laeretid/domain';
 import { reads, writes, type Route } from '../core';
 import { activateContract, cancelContract, completeContract, resumeContract, suspendContract } from './actions';
+import { attentionOverview, listAttention } from './attention';
 import { createContract, updateContract } from './drafting';
 import { getContract, listContracts } from './queries';
 
@@ -14,4 +15,6 @@ export const contractRoutes: Route[] = [
   writes(contractsApi.resume, (context, { id, body }) => resumeContract(context, id, body)),
   writes(contractsApi.cancel, (context, { id, body }) => cancelContract(context, id, body)),
   writes(contractsApi.complete, (context, { id, body }) => completeContract(context, id, body)),
+  reads(attentionApi.overview, async (context) => ({ groups: await attentionOverview(context) })),
+  reads(attentionApi.list, (context, { query }) => listAttention(context, query)),
 ];

@@ -48,5 +48,11 @@ export const contractMigrations: Migrations = {
     create index contracts_by_status on contracts ("officeId", status, "sortKey", "startDate", id);
     create index contracts_by_company on contracts ("companyId", "sortKey", "startDate", id);
     create index contracts_by_apprentice on contracts ("apprenticeId", "startDate");
+    create index contracts_by_trade on contracts ("officeId", trade, "sortKey", "startDate", id);
+    create index contracts_by_responsible on contracts ("responsibleId", "sortKey", "startDate", id);
+    create index contracts_by_end on contracts ("officeId", "endDate", id, status) where status in ('active', 'suspended');
+    create index contracts_by_trial_end on contracts ("officeId", "trialEndDate", id, "startDate", status)
+      where status in ('active', 'suspended');
+    create index persons_deleted on persons ("officeId", id) where status in ('deleted');
   `,
 };

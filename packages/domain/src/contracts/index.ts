@@ -1,4 +1,5 @@
 export * from './api';
+export * from './attention';
 export * from './editing';
 export * from './lifecycle';
 export * from './schemas';
