@@ -6,6 +6,7 @@ import {
   historyFields,
   type HistoryChange,
   type HistoryEntry,
+  type HistoryField,
 } from '@laeretid/domain';
 import { StyleSheet, View } from 'react-native';
 import { PagedRows, Txt } from '@/components/ui';
@@ -14,7 +15,7 @@ import { useHistory, type HistorySubject } from '@/services/history';
 import { palette, space } from '@/theme';
 
 function describeValues({ field, from, to }: HistoryChange, { t }: Words): string {
-  const { kind } = historyFields[field];
+  const { kind }: HistoryField = historyFields[field];
   if (kind === 'file') return t(!to ? 'history.fileRemoved' : from ? 'history.fileReplaced' : 'history.fileAdded');
   const show = (value: HistoryChange['to']) => {
     if (value === null) return t('history.noValue');
