@@ -1,20 +1,23 @@
 import {
   activated,
+  assertContractAllows,
   cancelled,
   completed,
   refuse,
   resumed,
   runningStatuses,
+  successorTerms,
   suspended,
+  type CompanyChange,
   type Contract,
   type IsoDate,
   type Resumption,
 } from '@laeretid/domain';
 import type { Writing } from '../core';
 import { isAnyOf } from '../database';
-import { namesOfParties } from './drafting';
+import { namesOfParties, newDraft, takeReferences } from './drafting';
 import { getContract } from './queries';
-import { saveContract } from './store';
+import { insertContracts, saveContract } from './store';
 
 interface Dated {
   date?: IsoDate | null;
@@ -67,4 +70,22 @@ export async function cancelContract(
 export async function completeContract(context: Writing, id: string, input: Dated): Promise<Contract> {
   const before = await getContract(context, id);
   return saveContract(context, before, completed(before, input, context.today), { action: 'contract_completed' });
+}
+
+/** Ends the contract and gives the next one, already active. */
+export async function changeCompany(context: Writing, id: string, change: CompanyChange): Promise<Contract> {
+  const before = await getContract(context, id);
+  assertContractAllows(before, 'change_company');
+  const ended = cancelled(before, change, context.today);
+  const { percentages, ...terms } = successorTerms(ended, change);
+  const draft = newDraft(context, terms, await namesOfParties(context, terms));
+  const next = activated({ ...draft, percentages }, context.now);
+  await takeReferences(context, next, before);
+  await saveContract(context, before, ended, {
+    action: 'contract_company_changed',
+    facts: { companyId: next.companyId },
+    reason: change.reason,
+  });
+  await insertContracts(context, [next]);
+  return next;
 }

@@ -1,8 +1,12 @@
 import {
+  assertContractAllows,
+  assertContractOpen,
   assertFresh,
   defaultScheme,
   edited,
   hasLostAccess,
+  percentageStart,
+  refuse,
   refuseField,
   type Contract,
   type ContractEdit,
@@ -71,7 +75,7 @@ export async function namesOfParties(
   return { companyName: company.name, apprenticeName: apprentice.name };
 }
 
-async function takeReferences(context: Writing, contract: Contract, before?: Contract): Promise<void> {
+export async function takeReferences(context: Writing, contract: Contract, before?: Contract): Promise<void> {
   const { id, responsibleId, documentUrl } = contract;
   if (responsibleId && responsibleId !== before?.responsibleId) {
     const person = await context
@@ -93,6 +97,8 @@ export async function createContract(context: Writing, input: ContractInput): Pr
 
 export async function updateContract(context: Writing, id: string, edit: ContractEdit): Promise<Contract> {
   const before = await getContract(context, id);
+  // Reloading would not help, so an ended contract says so before a stale edit does.
+  assertContractOpen(before);
   assertFresh(before, edit.updatedAt);
   let after = edited(before, edit);
   if (after.companyId !== before.companyId || after.apprenticeId !== before.apprenticeId) {
@@ -105,9 +111,21 @@ export async function updateContract(context: Writing, id: string, edit: Contrac
     refuseField('startDate', 'start_date_fixed');
   }
   await takeReferences(context, after, before);
-  const datedPercentage = after.positionPct !== before.positionPct && after.percentages.at(-1)?.from;
+  const hasNewPercentage = after.positionPct !== before.positionPct;
   return saveContract(context, before, after, {
     action: 'contract_edited',
-    facts: { positionPctFrom: datedPercentage || null },
+    facts: { positionPctFrom: hasNewPercentage ? percentageStart(after, edit.positionPctFrom) : null },
   });
+}
+
+export async function discardDraft(context: Writing, id: string): Promise<void> {
+  const { db } = context;
+  assertContractAllows(await getContract(context, id), 'discard');
+  if (await db.selectFrom('notes').select('id').where('contractId', '=', id).executeTakeFirst()) {
+    refuse('draft_has_notes');
+  }
+  // The daily job clears away files that no record holds.
+  await db.updateTable('files').set({ holderKind: null, holderId: null }).where('holderId', '=', id).execute();
+  await db.deleteFrom('history').where('contractId', '=', id).execute();
+  await db.deleteFrom('contracts').where('id', '=', id).execute();
 }

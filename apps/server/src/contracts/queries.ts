@@ -81,7 +81,14 @@ export function filteredContracts(
   return contracts;
 }
 
+const contractOrder = {
+  'contracts.sortKey': 'sortKey',
+  'contracts.startDate': 'startDate',
+  'contracts.id': 'id',
+} as const;
+
 export function listContracts(context: Reading, query: ContractFilter & PageQuery): Promise<Page<Contract>> {
-  const by = { 'contracts.sortKey': 'sortKey', 'contracts.startDate': 'startDate', 'contracts.id': 'id' } as const;
-  return fetchPage(filteredContracts(context, query), { by }, query, (row) => presentContract(context, row));
+  return fetchPage(filteredContracts(context, query), { by: contractOrder }, query, (row) =>
+    presentContract(context, row),
+  );
 }

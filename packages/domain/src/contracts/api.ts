@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { adminOnly, defineEndpoints, fields, pageOf, pageQuery, roles } from '../api';
-import { cancelInput, contractEdit, contractInput, contractSchema, datedAction, resumeInput } from './schemas';
+import {
+  cancelInput,
+  companyChange,
+  contractEdit,
+  contractInput,
+  contractSchema,
+  datedAction,
+  resumeInput,
+} from './schemas';
 import { contractStatuses } from './status';
 
 const contractFilter = z.object({
@@ -25,9 +33,24 @@ export const contractsApi = defineEndpoints({
     query: pageQuery.extend(contractFilter.shape),
     response: pageOf(contractSchema),
   },
+  spreadsheet: {
+    method: 'GET',
+    path: '/contracts/export',
+    summary: 'The contracts that match, as a spreadsheet',
+    roles: adminOnly,
+    query: contractFilter,
+    response: 'file',
+  },
   get: { method: 'GET', path: '/contracts/:id', summary: 'One contract', roles, response: contractSchema },
   create: { ...change, path: '/contracts', summary: 'Make a draft contract', body: contractInput },
   update: { ...change, method: 'PUT', path: '/contracts/:id', summary: 'Change a contract', body: contractEdit },
+  discard: {
+    method: 'DELETE',
+    path: '/contracts/:id',
+    summary: 'Delete a draft. A contract that was ever activated stays',
+    roles: adminOnly,
+    response: fields.nothing,
+  },
   activate: {
     ...change,
     path: '/contracts/:id/activate',
@@ -42,4 +65,10 @@ export const contractsApi = defineEndpoints({
   resume: { ...change, path: '/contracts/:id/resume', summary: 'End a break on the first day back', body: resumeInput },
   cancel: { ...change, path: '/contracts/:id/cancel', summary: 'Cancel a contract for good', body: cancelInput },
   complete: { ...change, path: '/contracts/:id/complete', summary: 'Complete a contract for good', body: datedAction },
+  changeCompany: {
+    ...change,
+    path: '/contracts/:id/change-company',
+    summary: 'Cancel a contract and activate the next, at another company, from the day after. Answers with the next',
+    body: companyChange,
+  },
 });

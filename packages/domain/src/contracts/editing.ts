@@ -9,12 +9,19 @@ export function withChanges<T extends object>(record: T, changes: Partial<T>): T
   return { ...record, ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)) };
 }
 
-function changedPercentages(contract: Contract, positionPct: number, fromDate?: IsoDate | null): DatedPercentage[] {
-  if (positionPct === contract.positionPct) return contract.percentages;
-  const from = fromDate && startOfMonth(fromDate);
-  if (!from || from <= contract.startDate || contract.status === 'draft') return [{ from: null, positionPct }];
-  if (from > contract.endDate) refuseField('positionPctFrom', 'after_contract_end', { date: contract.endDate });
-  const earlier = contract.percentages.filter((entry) => entry.from === null || entry.from < from);
+/** The first of the month from which an edit's new percentage applies. Null when it corrects the whole contract. */
+export function percentageStart({ startDate, status }: Contract, chosen: IsoDate | null | undefined): IsoDate | null {
+  const from = chosen && startOfMonth(chosen);
+  return from && from > startDate && status !== 'draft' ? from : null;
+}
+
+function changedPercentages(before: Contract, after: Contract, chosen?: IsoDate | null): DatedPercentage[] {
+  const { positionPct, endDate } = after;
+  if (positionPct === before.positionPct) return before.percentages;
+  const from = percentageStart(after, chosen);
+  if (!from) return [{ from: null, positionPct }];
+  if (from > endDate) refuseField('positionPctFrom', 'after_contract_end', { date: endDate });
+  const earlier = before.percentages.filter((entry) => entry.from === null || entry.from < from);
   return percentageOn(earlier, from) === positionPct ? earlier : [...earlier, { from, positionPct }];
 }
 
@@ -34,5 +41,5 @@ export function edited(contract: Contract, { positionPctFrom, updatedAt: _, ...c
   const after = withChanges(contract, changes);
   if (contract.status !== 'draft') assertAllowedAfterActivation(contract, after);
   refuseAny(contractDateProblems(after));
-  return { ...after, percentages: changedPercentages(contract, after.positionPct, positionPctFrom) };
+  return { ...after, percentages: changedPercentages(contract, after, positionPctFrom) };
 }

@@ -8,6 +8,7 @@ export const contractHistoryActions = {
   contract_suspended: { en: 'Suspended', nb: 'Avbrudd registrert' },
   contract_resumed: { en: 'Resumed', nb: 'Gjenopptatt' },
   contract_cancelled: { en: 'Cancelled', nb: 'Hevet' },
+  contract_company_changed: { en: 'Cancelled for a change of company', nb: 'Hevet ved bytte av lærebedrift' },
   contract_completed: { en: 'Completed', nb: 'Fullført' },
 } as const satisfies Record<string, Phrase>;
 

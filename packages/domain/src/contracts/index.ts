@@ -2,6 +2,8 @@ export * from './api';
 export * from './attention';
 export * from './editing';
 export * from './lifecycle';
+export * from './preview';
 export * from './schemas';
 export * from './status';
+export * from './succession';
 export * from './terms';

@@ -1,4 +1,4 @@
-import { addDays, earlierOf, type IsoDate } from '../dates';
+import { addDays, earlierOf, laterOf, type IsoDate } from '../dates';
 import { refuse, refuseAny, refuseField } from '../problems';
 import type { Contract } from './schemas';
 import { hasEnded, type ContractStatus } from './status';
@@ -10,6 +10,8 @@ const allowedFrom = {
   resume: ['suspended'],
   cancel: ['draft', 'active', 'suspended'],
   complete: ['active'],
+  change_company: ['active', 'suspended'],
+  discard: ['draft'],
 } satisfies Record<string, ContractStatus[]>;
 
 export type ContractAction = keyof typeof allowedFrom;
@@ -27,7 +29,7 @@ export function assertContractTakesText(contract: Pick<Contract, 'status' | 'app
   if (contract.apprenticeDeleted) refuse('apprentice_deleted');
 }
 
-function assertAllowed(contract: Contract, action: ContractAction): void {
+export function assertContractAllows(contract: Contract, action: ContractAction): void {
   assertContractOpen(contract);
   if (!allowsContractAction(contract.status, action)) refuse(`cannot_${action}`);
 }
@@ -44,12 +46,12 @@ interface Dated {
 // Each function below gives the contract as the action leaves it, or refuses.
 
 export function activated(contract: Contract, now: string): Contract {
-  assertAllowed(contract, 'activate');
+  assertContractAllows(contract, 'activate');
   return { ...contract, status: 'active', activatedAt: now };
 }
 
 export function suspended(contract: Contract, { date }: Dated, today: IsoDate): Contract {
-  assertAllowed(contract, 'suspend');
+  assertContractAllows(contract, 'suspend');
   const firstDayAway = dayOfAction(date, today);
   const lastReturn = contract.breaks.at(-1)?.firstDayBack;
   if (lastReturn && firstDayAway < lastReturn) refuseField('date', 'before_last_return', { date: lastReturn });
@@ -67,11 +69,13 @@ export interface Resumption extends Dated {
 }
 
 export function resumed(contract: Contract, resumption: Resumption, today: IsoDate): Contract {
-  assertAllowed(contract, 'resume');
+  assertContractAllows(contract, 'resume');
   const { firstDayAway } = contract.breaks.at(-1) ?? refuse('cannot_resume');
   const firstDayBack = dayOfAction(resumption.date, today);
   if (firstDayBack < firstDayAway) refuseField('date', 'before_first_day_away', { date: firstDayAway });
-  const ended = { firstDayAway, firstDayBack, movesDueDates: resumption.moveDueDates ?? false };
+  // Days before the start are not time away from this contract.
+  const countsFrom = laterOf(firstDayAway, earlierOf(contract.startDate, firstDayBack));
+  const ended = { firstDayAway: countsFrom, firstDayBack, movesDueDates: resumption.moveDueDates ?? false };
   const endDate = resumption.extendEndDate ? addDays(contract.endDate, daysAway(ended)) : contract.endDate;
   refuseAny(contractDateProblems({ ...contract, endDate }));
   return { ...contract, status: 'active', endDate, breaks: [...contract.breaks.slice(0, -1), ended] };
@@ -82,19 +86,17 @@ function assertNotBeforeStart({ startDate }: Contract, day: IsoDate, today: IsoD
   if (day < startDate && startDate <= today) refuseField('date', 'before_contract_start', { date: startDate });
 }
 
-function lastDayOf(contract: Contract, date: IsoDate | null | undefined, today: IsoDate): IsoDate {
+export function cancelled(contract: Contract, { date, reason }: Dated & { reason: string }, today: IsoDate): Contract {
+  assertContractAllows(contract, 'cancel');
   const day = dayOfAction(date, today);
   // The eve of the start is allowed: the apprentice never turned up.
   assertNotBeforeStart(contract, addDays(day, 1), today);
-  return earlierOf(day, contract.endDate);
-}
-
-export function cancelled(contract: Contract, { date, reason }: Dated & { reason: string }, today: IsoDate): Contract {
-  assertAllowed(contract, 'cancel');
-  return { ...contract, status: 'cancelled', cancelReason: reason, lastDay: lastDayOf(contract, date, today) };
+  return { ...contract, status: 'cancelled', cancelReason: reason, lastDay: earlierOf(day, contract.endDate) };
 }
 
 export function completed(contract: Contract, { date }: Dated, today: IsoDate): Contract {
-  assertAllowed(contract, 'complete');
-  return { ...contract, status: 'completed', lastDay: lastDayOf(contract, date, today) };
+  assertContractAllows(contract, 'complete');
+  const day = dayOfAction(date, today);
+  assertNotBeforeStart(contract, day, today);
+  return { ...contract, status: 'completed', lastDay: earlierOf(day, contract.endDate) };
 }

@@ -33,6 +33,19 @@ export const contractProblems = {
   },
   cannot_cancel: { en: 'This contract cannot be cancelled.', nb: 'Denne lærekontrakten kan ikke heves.' },
   cannot_complete: { en: 'Only an active contract can be completed.', nb: 'Bare en aktiv lærekontrakt kan fullføres.' },
+  cannot_change_company: {
+    en: 'Only a running contract can change company. Edit the draft instead.',
+    nb: 'Bare en løpende lærekontrakt kan bytte lærebedrift. Rediger utkastet i stedet.',
+  },
+  cannot_discard: {
+    en: 'Only a draft can be deleted. Cancel the contract instead.',
+    nb: 'Bare et utkast kan slettes. Hev kontrakten i stedet.',
+  },
+  draft_has_notes: {
+    en: 'The draft has follow-up notes, so it is kept. Cancel the contract instead.',
+    nb: 'Utkastet har oppfølgingsnotater og må beholdes. Hev kontrakten i stedet.',
+  },
+  same_company: { en: 'Choose another company than the present one.', nb: 'Velg en annen bedrift enn den nåværende.' },
   before_contract_start: { en: 'The contract starts on {date}.', nb: 'Lærekontrakten starter {date}.' },
   after_contract_end: { en: 'The contract ends on {date}.', nb: 'Lærekontrakten slutter {date}.' },
   before_last_return: {

@@ -77,3 +77,14 @@ export const resumeInput = datedAction.extend({
   moveDueDates: z.boolean().optional(),
 });
 export const cancelInput = datedAction.extend({ reason: fields.reason });
+
+/** `date` and `reason` end this contract. The rest is for the next, which keeps the terms that are left out. */
+export const companyChange = cancelInput.extend({
+  companyId: fields.id,
+  endDate: fields.clearable(fields.date),
+  /** Without it the next contract has no trial period. */
+  trialEndDate: fields.clearable(fields.date),
+  positionPct: contractFields.shape.positionPct.optional(),
+  documentUrl: contractFields.shape.documentUrl,
+});
+export type CompanyChange = z.output<typeof companyChange>;
