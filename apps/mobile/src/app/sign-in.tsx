@@ -22,6 +22,7 @@ export default function SignInScreen() {
       {ended === 'expired' && <Callout message={t('accounts.expired')} />}
       {ended === 'revoked' && <Callout message={explain({ code: 'access_ended' })} />}
       <SignInForm />
+      <ActionButton variant="text" label={t('accounts.forgot.title')} href="/forgot" />
       <ActionButton variant="text" label={t('accounts.invite.have')} href="/invite" />
       {Platform.OS !== 'web' && (
         <ActionButton variant="text" label={t('accounts.server.change', { host: hostOf(server) })} href="/server" />

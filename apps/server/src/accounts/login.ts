@@ -4,10 +4,11 @@ import type { Db } from '../database';
 import { beginSignIn } from './sign-ins';
 import { throttled } from './throttle';
 
-async function findAccount(db: Db, email: string) {
+/** The owner of an address, unless they have lost access. */
+export async function findAccount(db: Db, email: string) {
   const person = await db
     .selectFrom('persons')
-    .select(['id', 'officeId', 'passwordHash', 'status', 'deactivatedAt'])
+    .select(['id', 'officeId', 'passwordHash', 'status', 'deactivatedAt', 'language'])
     .where('email', '=', email)
     .executeTakeFirst();
   return person && !hasLostAccess(person) ? person : undefined;

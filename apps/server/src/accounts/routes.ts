@@ -4,6 +4,7 @@ import { updatePerson } from '../people/changes';
 import { getPerson } from '../people/queries';
 import { acceptInvite, checkCode } from './invites';
 import { logIn } from './login';
+import { changePassword, mailResetLink, resetPassword } from './passwords';
 import { setUp } from './setup';
 
 export const accountRoutes: Route[] = [
@@ -18,6 +19,15 @@ export const accountRoutes: Route[] = [
   }),
   handles(accountsApi.acceptInvite, (services, { address }, { body }) => acceptInvite(services, address, body)),
   handles(accountsApi.setUp, (services, { address }, { body }) => setUp(services, address, body)),
+  handles(accountsApi.recovery, async ({ settings }) => ({ byMail: Boolean(settings.mail) })),
+  handles(accountsApi.forgotPassword, (services, { address }, { body }) =>
+    mailResetLink(services, address, body.email),
+  ),
+  handles(accountsApi.inspectReset, async (services, { address }, { body }) => ({
+    email: (await checkCode(services, address, 'reset', body.code)).email ?? '',
+  })),
+  handles(accountsApi.resetPassword, (services, { address }, { body }) => resetPassword(services, address, body)),
+  handles(accountsApi.changePassword, (services, { actor }, { body }) => changePassword(services, actor, body)),
   writes(accountsApi.logout, async ({ db, actor }) => {
     await db.deleteFrom('sign_ins').where('id', '=', actor.signInId).execute();
     return {};

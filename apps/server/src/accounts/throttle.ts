@@ -3,14 +3,10 @@ import { newId, type Services } from '../core';
 import { digest } from './credentials';
 
 /**
- * Refuses `attempt` once its subject has failed too often. The try is counted before it is made and given back
- * if it succeeds, so that parallel tries cannot slip past. The count is in the database, which all processes share.
+ * Counts a try, or refuses once its subject has had too many. Returns a function that gives the try back.
+ * The count is in the database, which all processes share.
  */
-export async function throttled<T>(
-  { database, clock }: Services,
-  subjectParts: string[],
-  attempt: () => Promise<T>,
-): Promise<T> {
+export async function countTry({ database, clock }: Services, subjectParts: string[]) {
   const subject = digest(JSON.stringify(subjectParts));
   const id = newId();
   const now = clock();
@@ -24,7 +20,13 @@ export async function throttled<T>(
     if (recent.length >= failedTries.allowed) refuse('too_many_requests');
     await db.insertInto('failed_tries').values({ id, subject, at: now.toISOString() }).execute();
   });
+  return () => database.transaction(subject, (db) => db.deleteFrom('failed_tries').where('id', '=', id).execute());
+}
+
+/** Counts only failures, yet counts each try before it is made, so that parallel tries cannot slip past. */
+export async function throttled<T>(services: Services, subjectParts: string[], attempt: () => Promise<T>): Promise<T> {
+  const giveBack = await countTry(services, subjectParts);
   const result = await attempt();
-  await database.transaction(subject, (db) => db.deleteFrom('failed_tries').where('id', '=', id).execute());
+  await giveBack();
   return result;
 }

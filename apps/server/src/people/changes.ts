@@ -9,6 +9,7 @@ import {
 } from '@laeretid/domain';
 import { withdrawCodes } from '../accounts/codes';
 import { invitePerson } from '../accounts/invites';
+import { issueResetLink } from '../accounts/passwords';
 import { visibleCompanies } from '../companies/queries';
 import { newId, type Change, type Writing } from '../core';
 import { inBatches, nameColumns } from '../database';
@@ -71,6 +72,13 @@ export async function renewInvite(context: Writing, id: string) {
   assertHasAccess(person);
   if (person.status !== 'invited') refuse('already_joined');
   return { ...person, invite: await invitePerson(context, person) };
+}
+
+export async function makeResetLink(context: Writing, id: string) {
+  const person = await getPerson(context, id);
+  assertHasAccess(person);
+  if (person.status === 'invited') refuse('not_joined');
+  return issueResetLink(context, id);
 }
 
 export async function updatePerson(context: Writing, id: string, edit: PersonEdit): Promise<Person> {

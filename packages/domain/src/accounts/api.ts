@@ -7,6 +7,12 @@ export const newPasswordField = fields.text(limits.passwordMax).min(limits.passw
 
 const codeField = fields.requiredText(500);
 
+const typedPassword = fields.text(limits.passwordMax).min(1, fields.reports('required'));
+
+const recoverySchema = z.object({
+  /** Whether this server sends links for new passwords by e-mail. */ byMail: z.boolean(),
+});
+
 const signedInSchema = z.object({ token: z.string(), person: personSchema });
 export type SignedIn = z.output<typeof signedInSchema>;
 
@@ -25,7 +31,7 @@ export const accountsApi = defineEndpoints({
     roles: 'anyone',
     body: z.object({
       email: fields.name.toLowerCase(),
-      password: fields.text(limits.passwordMax).min(1, fields.reports('required')),
+      password: typedPassword,
     }),
     response: signedInSchema,
   },
@@ -65,6 +71,45 @@ export const accountsApi = defineEndpoints({
       language: fields.language.optional(),
     }),
     response: signedInSchema,
+  },
+  recovery: {
+    method: 'GET',
+    path: '/auth/forgot',
+    summary: 'How a forgotten password is replaced on this server',
+    roles: 'anyone',
+    response: recoverySchema,
+  },
+  forgotPassword: {
+    method: 'POST',
+    path: '/auth/forgot',
+    summary: 'Ask for a link by e-mail. The answer is the same for any address',
+    roles: 'anyone',
+    body: z.object({ email: fields.email }),
+    response: recoverySchema,
+  },
+  inspectReset: {
+    method: 'POST',
+    path: '/auth/reset/inspect',
+    summary: 'Show whom a link for a new password is for, without using it up',
+    roles: 'anyone',
+    body: z.object({ code: codeField }),
+    response: z.object({ email: z.string() }),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Choose a new password with a one-time code, end all other sign-ins and sign in',
+    roles: 'anyone',
+    body: z.object({ code: codeField, password: newPasswordField }),
+    response: signedInSchema,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/me/password',
+    summary: "Change one's password, and end one's other sign-ins",
+    roles,
+    body: z.object({ currentPassword: typedPassword, password: newPasswordField }),
+    response: fields.nothing,
   },
   logout: { method: 'POST', path: '/auth/logout', summary: 'End this sign-in', roles, response: fields.nothing },
   me: { method: 'GET', path: '/me', summary: 'The signed-in person', roles, response: personSchema },

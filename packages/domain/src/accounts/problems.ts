@@ -6,6 +6,7 @@ export const accountProblems = {
     en: 'This code is wrong, used or expired. Ask your training office for a new one.',
     nb: 'Koden er feil, brukt eller utløpt. Be opplæringskontoret om en ny.',
   },
+  wrong_password: { en: 'This is not your current password.', nb: 'Dette er ikke passordet du har nå.' },
   invalid_setup_code: {
     en: 'This set-up link is used or expired. Restart the server to get a new one.',
     nb: 'Oppsettslenken er brukt eller utløpt. Start serveren på nytt for å få en ny.',

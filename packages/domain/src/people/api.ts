@@ -94,6 +94,13 @@ export const peopleApi = defineEndpoints({
     roles: adminOnly,
     response: invitedPersonSchema,
   },
+  makeResetLink: {
+    method: 'POST',
+    path: '/persons/:id/reset-link',
+    summary: 'Make a one-time link with which a person chooses a new password. It is shown this once',
+    roles: adminOnly,
+    response: inviteSchema.omit({ mailed: true }),
+  },
   deactivate: {
     method: 'POST',
     path: '/persons/:id/deactivate',

@@ -11,6 +11,10 @@ export const personProblems = {
     en: 'This person has already accepted an invite.',
     nb: 'Personen har allerede tatt i bruk en invitasjon.',
   },
+  not_joined: {
+    en: 'This person has no password yet. Make a new invite instead.',
+    nb: 'Personen har ikke passord ennå. Lag en ny invitasjon i stedet.',
+  },
   last_administrator: {
     en: "This is the office's last administrator who can sign in. Add another first.",
     nb: 'Dette er kontorets siste administrator som kan logge inn. Legg til en til først.',

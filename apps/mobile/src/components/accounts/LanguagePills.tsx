@@ -1,7 +1,5 @@
 import { ChoiceBox } from '@/components/ui';
-import { useWords } from '@/i18n';
-import { chooseLanguage } from '@/services/accounts';
-import { reportFailure } from '@/services/api';
+import { setLanguage, useWords } from '@/i18n';
 
 const options = [
   { value: 'nb', label: 'Norsk' },
@@ -17,7 +15,7 @@ export function LanguagePills() {
       label={t('accounts.language')}
       options={options}
       value={language}
-      onChange={(chosen) => chooseLanguage(chosen).catch(reportFailure)}
+      onChange={setLanguage}
     />
   );
 }

@@ -11,6 +11,7 @@ const tabs = [
   { label: 'shell.followUp', pathname: '/apprentices/[id]/follow-up' },
   { label: 'shell.grants', pathname: '/apprentices/[id]/grants' },
   { label: 'shell.messages', pathname: '/apprentices/[id]/messages' },
+  { label: 'people.details', pathname: '/apprentices/[id]/details' },
 ] as const;
 
 export function ApprenticeTabs() {

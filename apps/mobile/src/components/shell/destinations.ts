@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { GlyphName } from '@/components/ui';
 import type { TextKey } from '@/i18n';
 import { useMe } from '@/services/api';
+import { MessagesBadge, NoticesBadge, UnreadBadge } from './UnreadBadges';
 
 export type Destination = {
   href: Href & string;
@@ -25,8 +26,8 @@ const destinations: readonly Destination[] = [
   { href: '/follow-up', icon: 'followUp', label: 'shell.followUp', roles: ['admin', 'apprentice'] },
   { href: '/grants', icon: 'grant', label: 'shell.grants', roles: adminOnly },
   { href: '/companies', icon: 'company', label: 'shell.companies', roles: adminOnly },
-  { href: '/messages', icon: 'message', label: 'shell.messages', roles },
-  { href: '/notices', icon: 'notice', label: 'shell.notices', roles },
+  { href: '/messages', icon: 'message', label: 'shell.messages', roles, Badge: MessagesBadge },
+  { href: '/notices', icon: 'notice', label: 'shell.notices', roles, Badge: NoticesBadge },
   { href: '/people', icon: 'people', label: 'shell.people', roles: adminOnly },
   { href: '/deletion-requests', icon: 'privacy', label: 'shell.deletionRequests', roles: adminOnly },
   { href: '/settings', icon: 'settings', label: 'shell.settings', roles: adminOnly },
@@ -41,7 +42,8 @@ export function useDestinations() {
   const pathname = usePathname();
   const all = destinations.filter((destination) => destination.roles.includes(role));
   const overflow = all.length > MAX_TABS ? all.slice(MAX_TABS - 1) : [];
-  const tabs = overflow.length > 0 ? [...all.slice(0, MAX_TABS - 1), more] : all;
+  const MoreBadge = overflow.some(({ Badge }) => Badge === MessagesBadge) ? UnreadBadge : NoticesBadge;
+  const tabs = overflow.length > 0 ? [...all.slice(0, MAX_TABS - 1), { ...more, Badge: MoreBadge }] : all;
 
   const [current] = [...all, more]
     .filter(({ href }) => pathname === href || pathname.startsWith(`${href}/`))

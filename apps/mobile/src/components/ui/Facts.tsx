@@ -4,7 +4,8 @@ import { useViewport } from '@/hooks/useViewport';
 import { palette, space } from '@/theme';
 import { Txt } from './Txt';
 
-export type Fact = { label: string; value: ReactNode; wide?: boolean };
+/** `wide` takes a whole line. `long` does so only on a phone, as an e-mail address needs. */
+export type Fact = { label: string; value: ReactNode; wide?: boolean; long?: boolean };
 
 /** Labelled values in columns. A fact with no value is left out. */
 export function Facts({ items }: { items: readonly (Fact | false)[] }) {
@@ -12,8 +13,8 @@ export function Facts({ items }: { items: readonly (Fact | false)[] }) {
   const facts = items.filter((fact): fact is Fact => !!fact && (!!fact.value || fact.value === 0));
   return (
     <View style={styles.facts}>
-      {facts.map(({ label, value, wide }) => (
-        <View key={label} style={[styles.fact, { width: wide ? '100%' : isRoomy ? '33.3%' : '50%' }]}>
+      {facts.map(({ label, value, wide, long }) => (
+        <View key={label} style={[styles.fact, { width: wide ? '100%' : isRoomy ? '33.3%' : long ? '100%' : '50%' }]}>
           <Txt variant="supporting">{label}</Txt>
           {typeof value === 'object' ? (
             value

@@ -41,4 +41,18 @@ export const accounts = {
   'accounts.server.signsOut': 'You will be signed out of {host}.',
   'accounts.profile.details': 'Your details',
   'accounts.profile.languageHelp': 'For the app, and for e-mail and documents sent to you.',
+  'accounts.password.change': 'Change password',
+  'accounts.password.current': 'Current password',
+  'accounts.password.changed': 'Your password is changed',
+  'accounts.password.endsOthers': 'A new password signs you out on your other devices.',
+  'accounts.forgot.title': 'Forgotten password',
+  'accounts.forgot.askOffice':
+    'This server sends no e-mail. Ask an administrator at your training office for a link to choose a new password.',
+  'accounts.forgot.send': 'Send me a link',
+  'accounts.forgot.asked':
+    'If {email} has an account, a link is on its way. It works for an hour. If none comes, ask your training office.',
+  'accounts.reset.title': 'Choose a new password',
+  'accounts.reset.for': 'You sign in as {email}.',
+  'accounts.reset.submit': 'Save and sign in',
+  'accounts.reset.askAgain': 'Get a new link',
 } satisfies Catalogue<'accounts'>;

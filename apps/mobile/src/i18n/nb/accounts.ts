@@ -41,4 +41,18 @@ export const accounts: typeof english = {
   'accounts.server.signsOut': 'Du blir logget ut av {host}.',
   'accounts.profile.details': 'Dine opplysninger',
   'accounts.profile.languageHelp': 'Gjelder appen, og e-post og dokumenter du får.',
+  'accounts.password.change': 'Bytt passord',
+  'accounts.password.current': 'Nåværende passord',
+  'accounts.password.changed': 'Passordet er byttet',
+  'accounts.password.endsOthers': 'Et nytt passord logger deg ut på de andre enhetene dine.',
+  'accounts.forgot.title': 'Glemt passord',
+  'accounts.forgot.askOffice':
+    'Denne serveren sender ikke e-post. Be en administrator på opplæringskontoret om en lenke for å velge nytt passord.',
+  'accounts.forgot.send': 'Send meg en lenke',
+  'accounts.forgot.asked':
+    'Hvis {email} har en konto, er en lenke på vei. Den virker i en time. Kommer den ikke, kan du spørre opplæringskontoret.',
+  'accounts.reset.title': 'Velg nytt passord',
+  'accounts.reset.for': 'Du logger inn som {email}.',
+  'accounts.reset.submit': 'Lagre og logg inn',
+  'accounts.reset.askAgain': 'Få en ny lenke',
 };

@@ -1,13 +1,13 @@
-import { accountsApi, type EndpointInput, type Language, type SignedIn } from '@laeretid/domain';
+import { accountsApi, type EndpointInput, type SignedIn } from '@laeretid/domain';
 import { useEffect } from 'react';
-import { currentWords, setLanguage } from '@/i18n';
-import { call, endSession, send, useRead, useSession } from '../api';
+import { currentWords, useWords } from '@/i18n';
+import { call, endSession, queryClient, readKey, send, useIsOnline, useRead, useSession } from '../api';
 
 export { connectToServer, hostOf, isAddressOf, readServerAddress } from './server';
 
-type BodyOf<Name extends 'login' | 'acceptInvite' | 'setUp' | 'updateMe'> = EndpointInput<
-  (typeof accountsApi)[Name]
->['body'];
+type BodyOf<
+  Name extends 'login' | 'acceptInvite' | 'setUp' | 'updateMe' | 'forgotPassword' | 'resetPassword' | 'changePassword',
+> = EndpointInput<(typeof accountsApi)[Name]>['body'];
 
 const begin = ({ token, person }: SignedIn) => useSession.setState({ token, person, ended: null });
 
@@ -24,6 +24,18 @@ export const inspectInvite = (code: string) => call(accountsApi.inspectInvite, {
 export const useInvite = (code: string, enabled: boolean) =>
   useRead(accountsApi.inspectInvite, { body: { code } }, { enabled, staleTime: Infinity });
 
+export const useRecovery = () => useRead(accountsApi.recovery);
+
+export const askForResetLink = (body: BodyOf<'forgotPassword'>) => call(accountsApi.forgotPassword, { body });
+
+export const useResetLink = (code: string, enabled: boolean) =>
+  useRead(accountsApi.inspectReset, { body: { code } }, { enabled, staleTime: Infinity });
+
+export const resetPassword = async (body: BodyOf<'resetPassword'>) =>
+  begin(await call(accountsApi.resetPassword, { body }));
+
+export const changePassword = (body: BodyOf<'changePassword'>) => call(accountsApi.changePassword, { body });
+
 /** Signs out on this device also when the server cannot be told. */
 export async function signOut() {
   await call(accountsApi.logout, {}, { timeout: 4_000 }).catch(() => {});
@@ -34,16 +46,20 @@ export async function updateProfile(body: BodyOf<'updateMe'>) {
   useSession.setState({ person: await send(accountsApi.updateMe, { body }) });
 }
 
-/** Changes the app's language at once, and for someone signed in also that of their e-mail. */
-export async function chooseLanguage(language: Language) {
-  setLanguage(language);
-  if (useSession.getState().token) await send(accountsApi.setLanguage, { body: { language } });
-}
-
-/** Keeps the remembered person in step with the server. */
+/** Keeps the remembered person in step with the server, and the server's e-mail and documents in the app's language. */
 export function useFreshPerson() {
   const { data: person } = useRead(accountsApi.me);
+  const { language } = useWords();
+  const online = useIsOnline();
   useEffect(() => {
     if (person) useSession.setState({ person });
   }, [person]);
+  useEffect(() => {
+    if (!online || !person || person.language === language) return;
+    call(accountsApi.setLanguage, { body: { language } }).then(
+      (changed) => queryClient.setQueryData(readKey(accountsApi.me, {}), changed),
+      // Tried again at the next start or reconnection.
+      () => {},
+    );
+  }, [online, person, language]);
 }

@@ -24,6 +24,8 @@ export const updatePerson = (id: string, body: BodyOf<'update'>) => send(peopleA
 
 export const renewInvite = (id: string) => send(peopleApi.renewInvite, { id });
 
+export const makeResetLink = (id: string) => send(peopleApi.makeResetLink, { id });
+
 export const deactivatePerson = (id: string) => send(peopleApi.deactivate, { id });
 
 export const reactivatePerson = (id: string) => send(peopleApi.reactivate, { id });

@@ -1,0 +1,86 @@
+import type { OfficeHome } from '@laeretid/domain';
+import { useState } from 'react';
+import { AddCompanyDialog } from '@/components/companies/CompanyDialog';
+import { ActionButton, Blank, Columns, CounterTile, ListRow, Panel, RowGroup } from '@/components/ui';
+import { useWords } from '@/i18n';
+
+export function OfficeOverview({ home }: { home: OfficeHome }) {
+  const { t } = useWords();
+  if (!home.hasApprentices) return <EmptyOffice hasCompanies={home.hasCompanies} />;
+  return (
+    <>
+      <Columns min={150} gap="md">
+        <CounterTile
+          icon="contract"
+          label={t('home.activeContracts')}
+          value={home.activeContracts}
+          href="/contracts?status=active"
+        />
+        <CounterTile
+          icon="calendar"
+          tone="info"
+          label={t('home.dueSoon')}
+          value={home.evaluationsDueSoon}
+          href="/evaluations?due=soon"
+        />
+        <CounterTile
+          icon="warning"
+          tone="wrong"
+          label={t('home.overdue')}
+          value={home.overdueEvaluations}
+          href="/evaluations?due=overdue"
+        />
+        <CounterTile
+          icon="grant"
+          tone="attention"
+          label={t('home.awaitingClaim')}
+          value={home.grantPeriodsAwaitingClaim}
+          href="/grants/claim"
+        />
+        <CounterTile
+          icon="message"
+          tone="info"
+          label={t('home.unreadMessages')}
+          value={home.unreadMessages}
+          href="/messages"
+        />
+      </Columns>
+    </>
+  );
+}
+
+function EmptyOffice({ hasCompanies }: { hasCompanies: boolean }) {
+  const { t } = useWords();
+  const [adding, setAdding] = useState(false);
+  return (
+    <Panel>
+      <Blank
+        icon="apprentice"
+        title={t('home.empty.title')}
+        message={t(hasCompanies ? 'home.empty.next' : 'home.empty.admin')}
+        action={
+          <>
+            <ActionButton
+              variant={hasCompanies ? 'outlined' : 'filled'}
+              icon="company"
+              label={t('companies.add')}
+              onPress={() => setAdding(true)}
+            />
+            <ActionButton
+              variant={hasCompanies ? 'filled' : 'outlined'}
+              icon="apprentice"
+              label={t('people.addApprentice')}
+              href="/apprentices/new"
+            />
+          </>
+        }
+      />
+      <RowGroup bare>
+        <ListRow icon="upload" title={t('home.import')} subtitle={t('home.import.help')} href="/import" />
+        <ListRow icon="grant" title={t('home.rates')} subtitle={t('home.rates.help')} href="/grants" />
+        <ListRow icon="invite" title={t('home.colleagues')} subtitle={t('home.colleagues.help')} href="/people" />
+      </RowGroup>
+      {adding && <AddCompanyDialog onClose={() => setAdding(false)} />}
+    </Panel>
+  );
+}
