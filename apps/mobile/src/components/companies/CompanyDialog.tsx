@@ -1,5 +1,4 @@
 import { companiesApi, type Organisation } from '@laeretid/domain';
-import { router } from 'expo-router';
 import type { FieldValues, Path } from 'react-hook-form';
 import { FormDialog, TextField, useSchemaForm, type SchemaForm } from '@/components/form';
 import { useWords } from '@/i18n';
@@ -38,15 +37,21 @@ function CompanyDialog<Values extends Partial<Record<keyof typeof blank, unknown
   );
 }
 
-export function AddCompanyDialog({ onClose }: { onClose: () => void }) {
+export function AddCompanyDialog({
+  onAdded,
+  onClose,
+}: {
+  onAdded: (company: Organisation) => void;
+  onClose: () => void;
+}) {
   const { t } = useWords();
   const form = useSchemaForm({
     schema: companiesApi.create.body,
     defaults: blank,
     save: addCompany,
-    onSaved: ({ id }) => {
+    onSaved: (company) => {
       onClose();
-      router.push(`/companies/${id}`);
+      onAdded(company);
     },
   });
   return <CompanyDialog form={form} title={t('companies.add')} onClose={onClose} />;

@@ -1,11 +1,11 @@
-import { formatDate, type Organisation } from '@laeretid/domain';
+import type { Organisation } from '@laeretid/domain';
 import { useState } from 'react';
-import { contractPill } from '@/components/contracts/ContractPill';
+import { ContractRow } from '@/components/contracts/ContractRow';
 import { InviteDialog } from '@/components/people/dialogs';
 import { unusualAccessPill } from '@/components/people/pills';
 import { ActionButton, ListRow, PagedRows, PageSection } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { useContractsAt } from '@/services/companies';
+import { useContracts } from '@/services/contracts';
 import { usePeople } from '@/services/people';
 
 export function CompanyContacts({ company }: { company: Organisation }) {
@@ -51,9 +51,8 @@ export function CompanyContacts({ company }: { company: Organisation }) {
 }
 
 export function CompanyContracts({ companyId }: { companyId: string }) {
-  const words = useWords();
-  const { t } = words;
-  const contracts = useContractsAt(companyId);
+  const { t } = useWords();
+  const contracts = useContracts({ companyId });
   return (
     <PageSection
       title={t('shell.contracts')}
@@ -70,15 +69,7 @@ export function CompanyContracts({ companyId }: { companyId: string }) {
       <PagedRows
         list={contracts}
         empty={{ icon: 'contract', title: t('companies.noContracts') }}
-        renderRow={({ id, apprenticeId, apprenticeName, trade, startDate, endDate, lastDay, status }) => (
-          <ListRow
-            title={apprenticeName}
-            subtitle={trade}
-            detail={`${formatDate(startDate)} – ${formatDate(lastDay ?? endDate)}`}
-            pills={[contractPill(status, words)]}
-            href={{ pathname: '/apprentices/[id]', params: { id: apprenticeId, contract: id } }}
-          />
-        )}
+        renderRow={(contract) => <ContractRow contract={contract} omit="company" />}
       />
     </PageSection>
   );

@@ -1,6 +1,8 @@
 import type { OfficeHome } from '@laeretid/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { AddCompanyDialog } from '@/components/companies/CompanyDialog';
+import { AttentionPanel } from '@/components/contracts/AttentionPanel';
 import { ActionButton, Blank, Columns, CounterTile, ListRow, Panel, RowGroup } from '@/components/ui';
 import { useWords } from '@/i18n';
 
@@ -45,6 +47,7 @@ export function OfficeOverview({ home }: { home: OfficeHome }) {
           href="/messages"
         />
       </Columns>
+      <AttentionPanel />
     </>
   );
 }
@@ -80,7 +83,9 @@ function EmptyOffice({ hasCompanies }: { hasCompanies: boolean }) {
         <ListRow icon="grant" title={t('home.rates')} subtitle={t('home.rates.help')} href="/grants" />
         <ListRow icon="invite" title={t('home.colleagues')} subtitle={t('home.colleagues.help')} href="/people" />
       </RowGroup>
-      {adding && <AddCompanyDialog onClose={() => setAdding(false)} />}
+      {adding && (
+        <AddCompanyDialog onAdded={({ id }) => router.push(`/companies/${id}`)} onClose={() => setAdding(false)} />
+      )}
     </Panel>
   );
 }

@@ -1,6 +1,7 @@
 import { formatDate, type Person } from '@laeretid/domain';
 import { useState } from 'react';
-import { ActionButton, Facts, Panel } from '@/components/ui';
+import { HistoryList } from '@/components/history/HistoryList';
+import { ActionButton, Facts, PageSection, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
 import { AccessPanel } from './AccessPanel';
@@ -31,7 +32,14 @@ export function PersonPanels({ person }: { person: Person }) {
           />
         </Panel>
       )}
-      {isAdmin && <AccessPanel person={person} />}
+      {isAdmin && (
+        <>
+          <AccessPanel person={person} />
+          <PageSection title={t('history.title')}>
+            <HistoryList personId={person.id} />
+          </PageSection>
+        </>
+      )}
       {editing && <EditPersonDialog person={person} onClose={() => setEditing(false)} />}
     </>
   );

@@ -22,4 +22,6 @@ export const companies = {
   'companies.delete.message':
     'Its contacts lose access, and this cannot be undone. Ended contracts are kept. A company with active contracts cannot be deleted.',
   'companies.deleted': '{name} is deleted',
+  'companies.added': '{name} is added. The next step is to invite a contact.',
+  'companies.open': 'Open the company',
 } satisfies Catalogue<'companies'>;

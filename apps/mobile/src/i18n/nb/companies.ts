@@ -22,4 +22,6 @@ export const companies: typeof english = {
   'companies.delete.message':
     'Kontaktpersonene mister tilgangen, og dette kan ikke angres. Avsluttede lærekontrakter beholdes. En bedrift med aktive lærekontrakter kan ikke slettes.',
   'companies.deleted': '{name} er slettet',
+  'companies.added': '{name} er lagt til. Neste steg er å invitere en kontaktperson.',
+  'companies.open': 'Åpne bedriften',
 };

@@ -1,4 +1,4 @@
-import { companiesApi, contractsApi, type EndpointInput } from '@laeretid/domain';
+import { companiesApi, type EndpointInput } from '@laeretid/domain';
 import { listSource, send, usePagedList, useRead } from '../api';
 
 type BodyOf<Name extends 'create' | 'update'> = EndpointInput<(typeof companiesApi)[Name]>['body'];
@@ -10,9 +10,6 @@ export const useCompany = (id: string | null | undefined) =>
 export const searchCompanies = (q?: string) => listSource(companiesApi.list, { query: { q } });
 
 export const useCompanies = (q?: string) => usePagedList(searchCompanies(q));
-
-export const useContractsAt = (companyId: string) =>
-  usePagedList(listSource(contractsApi.list, { query: { companyId } }), { keepPrevious: false });
 
 export const addCompany = (body: BodyOf<'create'>) => send(companiesApi.create, { body });
 

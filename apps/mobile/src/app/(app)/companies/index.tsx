@@ -1,8 +1,8 @@
-import { adminOnly, formatOrgNumber } from '@laeretid/domain';
+import { adminOnly, formatOrgNumber, type Organisation } from '@laeretid/domain';
 import { useState } from 'react';
 import { AddCompanyDialog } from '@/components/companies/CompanyDialog';
 import { OnlyFor } from '@/components/shell';
-import { ActionButton, Filters, ListPage, ListRow } from '@/components/ui';
+import { ActionButton, Callout, Filters, ListPage, ListRow } from '@/components/ui';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { useWords } from '@/i18n';
 import { useCompanies } from '@/services/companies';
@@ -12,6 +12,7 @@ export default function CompaniesScreen() {
   const [{ q }, setFilters] = useUrlFilters<{ q: string }>();
   const companies = useCompanies(q);
   const [adding, setAdding] = useState(false);
+  const [added, setAdded] = useState<Organisation>();
 
   return (
     <OnlyFor roles={adminOnly}>
@@ -35,9 +36,18 @@ export default function CompaniesScreen() {
           />
         )}
       >
+        {added && (
+          <Callout
+            tone="good"
+            message={t('companies.added', { name: added.name })}
+            action={
+              <ActionButton compact variant="outlined" label={t('companies.open')} href={`/companies/${added.id}`} />
+            }
+          />
+        )}
         <Filters search={{ label: t('companies.search'), value: q, onChange: (q) => setFilters({ q }) }} />
       </ListPage>
-      {adding && <AddCompanyDialog onClose={() => setAdding(false)} />}
+      {adding && <AddCompanyDialog onAdded={setAdded} onClose={() => setAdding(false)} />}
     </OnlyFor>
   );
 }
