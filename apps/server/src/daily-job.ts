@@ -1,6 +1,7 @@
 import { clearExpiredAccess } from './accounts/daily';
 import { changeOffice, type Change, type Services } from './core';
 import { remindOfDeletionDeadlines } from './deletion/daily';
+import { finishErasures } from './deletion/finish';
 import { watchDueDates } from './evaluations/daily';
 import { clearUnattachedFiles } from './files/daily';
 import { remindOfNextSteps } from './follow-up/daily';
@@ -20,4 +21,5 @@ export async function runDailyJob(services: Services): Promise<void> {
       for (const step of steps) await step(change);
     });
   }
+  await finishErasures(services);
 }

@@ -5,6 +5,7 @@ import { localUrl } from './core/settings';
 import { startWorkers } from './core/workers';
 import { runDailyJob } from './daily-job';
 import { migrate } from './database/migrate';
+import { erasableText, eraseAgain } from './deletion/finish';
 import { buildApp, type AppOptions } from './http/app';
 import { describeFault } from './http/errors';
 import { startMailer } from './mail/mailer';
@@ -19,13 +20,15 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-/** Migrates, runs the daily job and listens. Closing it closes the services too. */
+/** Migrates, finishes any erasure that was cut short, runs the daily job and listens. Closing it closes the services too. */
 export async function startServer(
   services: Services,
   { workerFile, ...options }: ServerOptions,
 ): Promise<RunningServer> {
   const { settings, database } = services;
   await migrate(database);
+  await database.withholdStatistics(erasableText);
+  await eraseAgain(services);
   await runDailyJob(services);
 
   const workers = workerFile && startWorkers(services, workerFile);

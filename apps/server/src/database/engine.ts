@@ -6,6 +6,8 @@ export type Db = Kysely<Tables>;
 /** Everything that differs between SQLite and PostgreSQL lies behind this. */
 export interface Database {
   engine: 'sqlite' | 'postgres';
+  /** False for a database in memory, which leaves nothing on disk. */
+  durable: boolean;
   /** For reads outside a transaction. It never waits for a writer. */
   reader: Db;
   /**
@@ -15,6 +17,10 @@ export interface Database {
   transaction<T>(lock: string, work: (db: Db) => Promise<T>): Promise<T>;
   /** Runs one migration's SQL inside a transaction. */
   runScript(db: Db, script: string): Promise<void>;
+  /** Keeps samples of these columns, by table, out of the query planner's statistics. */
+  withholdStatistics(columns: Record<string, string[]>): Promise<void>;
+  /** Clears what deleted and overwritten rows of these tables left in the engine's files. Reads go on meanwhile. */
+  scrub(tables: string[]): Promise<void>;
   close(): Promise<void>;
 }
 

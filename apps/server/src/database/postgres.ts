@@ -43,6 +43,7 @@ export function openPostgres(url: string): Database {
   const writer = connect(url, 4);
   return {
     engine: 'postgres',
+    durable: true,
     reader,
     transaction: (lock, work) =>
       writer.transaction().execute(async (db) => {
@@ -51,6 +52,18 @@ export function openPostgres(url: string): Database {
       }),
     async runScript(db, script) {
       await sql.raw(PLAINTEXT + script).execute(db);
+    },
+    async withholdStatistics(columns) {
+      for (const [table, names] of Object.entries(columns)) {
+        const changes = names.map((name) => sql`alter column ${sql.ref(name)} set statistics 0`);
+        await sql`alter table ${sql.table(table)} ${sql.join(changes)}`.execute(writer);
+      }
+    },
+    // `vacuum full` would shut out every reader, so the dead rows are freed and their space is left for reuse.
+    async scrub(tables) {
+      await sql`vacuum (index_cleanup on, truncate off) ${sql.join(tables.map((table) => sql.table(table)))}`.execute(
+        writer,
+      );
     },
     async close() {
       await Promise.all([reader.destroy(), writer.destroy()]);

@@ -23,18 +23,28 @@ function withStatementCache(connection: Sqlite.Database): Db {
 }
 
 // SQLite's own busy timeout would block the thread, and with it every read, while another thread writes.
-async function beginWhenFree(connection: Sqlite.Database): Promise<void> {
+async function whenFree(attempt: () => unknown): Promise<void> {
   const deadline = Date.now() + LONGEST_WAIT_FOR_WRITER_MS;
   for (;;) {
     try {
-      connection.exec('begin immediate');
-      return;
+      if (attempt()) return;
     } catch (error) {
       if (!(error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY'))) throw error;
-      if (Date.now() > deadline) refuse('server_busy');
-      await sleep(5);
     }
+    if (Date.now() > deadline) refuse('server_busy');
+    await sleep(5);
   }
+}
+
+// `secure_delete` is not enough: a page that is split or merged keeps copies of the rows that moved out of it.
+// Only rebuilding the file drops those, and only emptying the log drops the pages as they were before.
+async function rebuild(connection: Sqlite.Database): Promise<void> {
+  if (connection.prepare(`select 1 from sqlite_schema where name = 'sqlite_stat4'`).get())
+    await whenFree(() => connection.exec('delete from sqlite_stat4'));
+  // The working copy stays in memory, which is quicker and puts no personal data outside the data folder.
+  connection.pragma('temp_store = MEMORY');
+  await whenFree(() => connection.exec('vacuum'));
+  await whenFree(() => connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0);
 }
 
 export function openSqlite(file: string): Database {
@@ -54,10 +64,11 @@ export function openSqlite(file: string): Database {
 
   return {
     engine: 'sqlite',
+    durable: !connection.memory,
     reader,
     transaction: (_lock, work) =>
       writer.connection().execute(async (db) => {
-        await beginWhenFree(connection);
+        await whenFree(() => connection.exec('begin immediate'));
         try {
           const result = await work(db);
           connection.exec('commit');
@@ -67,8 +78,12 @@ export function openSqlite(file: string): Database {
         }
       }),
     async runScript(_db, script) {
-      connection.exec(script);
+      // SQLite would read the INT in this type's name, and store a phone number or a note of digits as a number.
+      connection.exec(script.replace(/\bplaintext\b/g, 'text'));
     },
+    // Its samples are dropped with each scrub.
+    withholdStatistics: async () => {},
+    scrub: () => writer.connection().execute(() => rebuild(connection)),
     async close() {
       await reader.destroy();
       await writer.destroy();

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Transporter } from 'nodemailer';
 import { issueCode } from '../accounts/codes';
-import { changeOffice, type Services } from '../core';
+import { changeOffice, type Services, type Settings } from '../core';
 
 const POLL_MS = 1_000;
 const MOST_ATTEMPTS = 80;
@@ -55,13 +55,35 @@ async function sendNext(services: Services, transport: Transporter): Promise<boo
   return true;
 }
 
+async function openTransport(mail: NonNullable<Settings['mail']>): Promise<Transporter> {
+  const { createTransport } = await import('nodemailer');
+  const timeouts = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
+  return createTransport({ url: mail.url, ...timeouts }, { from: mail.from });
+}
+
+/** Tries once to send a mail whose address must not be stored, and returns whether the mail server took it. */
+export async function sendUnstored(
+  { mail }: Settings,
+  address: string,
+  content: { subject: string; text: string },
+): Promise<boolean> {
+  if (!mail) return false;
+  const transport = await openTransport(mail);
+  try {
+    await transport.sendMail({ to: { name: '', address }, ...content });
+    return true;
+  } catch {
+    return false;
+  } finally {
+    transport.close();
+  }
+}
+
 /** Sends the outbox until stopped. Does nothing where no mail server is set. */
 export async function startMailer(services: Services, onFault: (error: unknown) => void) {
   const { mail } = services.settings;
   if (!mail) return undefined;
-  const { createTransport } = await import('nodemailer');
-  const timeouts = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 30_000 };
-  const transport = createTransport({ url: mail.url, ...timeouts }, { from: mail.from });
+  const transport = await openTransport(mail);
   const stopping = new AbortController();
 
   async function keepSending() {
