@@ -1,7 +1,8 @@
 import { followUpApi } from '@laeretid/domain';
-import { reads, writes, type Route } from '../core';
+import { offThread, reads, writes, type Route } from '../core';
 import { correctNote, createNote, withdrawNote } from './changes';
 import { listOwnNextSteps, tickOffStep } from './next-steps';
+import { logPdf } from './pdf';
 import { getNote, listNotes, listPeople, listVersions } from './queries';
 import { listStandings } from './standings';
 
@@ -15,5 +16,6 @@ export const followUpRoutes: Route[] = [
   reads(followUpApi.versions, (context, { id, query }) => listVersions(context, id, query)),
   reads(followUpApi.nextSteps, (context, { query }) => listOwnNextSteps(context, query)),
   reads(followUpApi.standings, (context, { query }) => listStandings(context, query)),
+  offThread(reads(followUpApi.pdf, (context, { id }) => logPdf(context, id))),
   reads(followUpApi.people, (context, { id, query }) => listPeople(context, id, query)),
 ];

@@ -97,6 +97,13 @@ export const followUpApi = defineEndpoints({
     query: pageQuery.extend(standingFilter.shape),
     response: pageOf(followUpStandingSchema),
   },
+  pdf: {
+    method: 'GET',
+    path: '/contracts/:id/follow-up-log',
+    summary: "A PDF of the contract's log, as the caller may see it",
+    roles,
+    response: 'file',
+  },
   people: {
     method: 'GET',
     path: '/contracts/:id/follow-up-people',
