@@ -29,7 +29,7 @@ export const periodsOf = ({ see }: { see: See }) => see('grantPeriods');
 
 export type NamedPeriodRow = Awaited<ReturnType<ReturnType<typeof withNames>['execute']>>[number];
 
-export function toPeriod(row: NamedPeriodRow, reopened = false): GrantPeriod {
+export function toPeriod(row: NamedPeriodRow): GrantPeriod {
   const { monthDays, dueOre, settledOre, settledAt } = row;
   return {
     id: row.id,
@@ -51,7 +51,7 @@ export function toPeriod(row: NamedPeriodRow, reopened = false): GrantPeriod {
     claimedAt: row.claimedAt,
     paidAt: row.paidAt,
     receivedNok: nokOrNull(row.receivedOre),
-    reopened,
+    reopened: false,
     toSettle: hasDifference(row)
       ? {
           dueNok: nokOrNull(dueOre),

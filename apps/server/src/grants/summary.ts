@@ -1,0 +1,120 @@
+import {
+  halfYearOf,
+  monthsOfYear,
+  oreToNok,
+  yearMonthOf,
+  type GrantOverview,
+  type GrantStatus,
+  type GrantTotals,
+  type MonthRange,
+  type PageQuery,
+} from '@laeretid/domain';
+import { sql } from 'kysely';
+import { notFound, type Reading } from '../core';
+import { countRows, fetchPage, groupBy } from '../database';
+import { awaitingClaim, isUnsettled } from './counts';
+import { periodsOf, sumOf } from './present';
+
+/** For a query that is grouped by status. */
+export const statusSums = [
+  'grantPeriods.status',
+  sql<number>`count(*)`.as('periods'),
+  sql<number>`count("amountOre")`.as('priced'),
+  sql<number | null>`sum("amountOre")`.as('amountOre'),
+  sql<number | null>`sum("receivedOre")`.as('receivedOre'),
+] as const;
+
+export interface StatusSum {
+  status: GrantStatus;
+  periods: number;
+  priced: number;
+  amountOre: number | null;
+  receivedOre: number | null;
+}
+
+export const amountIn = (sums: readonly Pick<StatusSum, 'status' | 'amountOre'>[], status: GrantStatus): number =>
+  sumOf(sums, (sum) => (sum.status === status ? sum.amountOre : 0));
+
+const toTotals = (sums: StatusSum[] = []): GrantTotals => ({
+  expected: oreToNok(amountIn(sums, 'expected')),
+  claimed: oreToNok(amountIn(sums, 'claimed')),
+  paid: oreToNok(amountIn(sums, 'paid')),
+  rejected: oreToNok(amountIn(sums, 'rejected')),
+  received: oreToNok(sumOf(sums, ({ receivedOre }) => receivedOre)),
+  withoutRate: sumOf(sums, ({ periods, priced }) => periods - priced),
+});
+
+export const periodsIn = (context: Reading, { from, to }: MonthRange) =>
+  periodsOf(context).where('month', '>=', from).where('month', '<=', to);
+
+const sumsByMonth = (context: Reading, months: MonthRange) =>
+  periodsIn(context, months)
+    .select(['month', ...statusSums])
+    .groupBy(['month', 'status'])
+    .execute();
+
+export async function summariseYear(context: Reading, year: number) {
+  const sums = await sumsByMonth(context, monthsOfYear(year));
+  const byMonth = groupBy(sums, ({ month }) => Number(month.slice(5)));
+  return {
+    months: Array.from({ length: 12 }, (_, index) => ({ month: index + 1, ...toTotals(byMonth.get(index + 1)) })),
+    total: toTotals(sums),
+  };
+}
+
+/** A page of the companies that have any of these periods, by name. */
+export function pageOfCompanies(context: Reading, periods: ReturnType<typeof periodsOf>, query: PageQuery) {
+  const theirContracts = context
+    .see('contracts')
+    .select('contracts.id')
+    .where(sql<boolean>`contracts."companyId" = organisations.id`)
+    .where((eb) => eb.exists(periods.select('grantPeriods.id').where(sql<boolean>`"contractId" = contracts.id`)));
+  const companies = context
+    .see('all_organisations')
+    .select(['organisations.id', 'organisations.name', 'organisations.sortKey'])
+    .where((eb) => eb.exists(theirContracts));
+  const by = { 'organisations.sortKey': 'sortKey', 'organisations.id': 'id' } as const;
+  return fetchPage(companies, { by }, query, ({ id, name }) => ({ id, companyName: name }));
+}
+
+export const atCompanies = (periods: ReturnType<typeof periodsOf>, companies: { id: string }[]) =>
+  periods.innerJoin('contracts', 'contracts.id', 'grantPeriods.contractId').where(
+    'contracts.companyId',
+    'in',
+    companies.map(({ id }) => id),
+  );
+
+export async function summariseCompanies(context: Reading, { year, ...query }: PageQuery & { year: number }) {
+  const periods = periodsIn(context, monthsOfYear(year));
+  const { items, nextCursor } = await pageOfCompanies(context, periods, query);
+  if (items.length === 0) return { items: [], nextCursor };
+  const sums = await atCompanies(periods, items)
+    .select(['contracts.companyId', ...statusSums])
+    .groupBy(['contracts.companyId', 'grantPeriods.status'])
+    .execute();
+  const byCompany = groupBy(sums, ({ companyId }) => companyId);
+  return { items: items.map((company) => ({ ...company, ...toTotals(byCompany.get(company.id)) })), nextCursor };
+}
+
+export async function summariseContract(context: Reading, id: string): Promise<GrantTotals> {
+  await context.see('contracts').select('id').where('id', '=', id).executeTakeFirstOrThrow(notFound);
+  return toTotals(await periodsOf(context).where('contractId', '=', id).select(statusSums).groupBy('status').execute());
+}
+
+export async function overview(context: Reading): Promise<GrantOverview> {
+  const months = await awaitingClaim(context)
+    .where('month', '<=', yearMonthOf(context.today))
+    .select(['month', ...statusSums])
+    .groupBy(['month', 'status'])
+    .orderBy('month')
+    .execute();
+  const awaiting = [...groupBy(months, ({ month }) => halfYearOf(month).from)].map(([from, sums]) => {
+    const { expected, withoutRate } = toTotals(sums);
+    return { ...halfYearOf(from), periods: sumOf(sums, ({ periods }) => periods), withoutRate, amountNok: expected };
+  });
+  return {
+    awaiting,
+    toSettle: await countRows(periodsOf(context).where(isUnsettled)),
+    hasRates: (await countRows(context.see('grantRates'))) > 0,
+  };
+}
