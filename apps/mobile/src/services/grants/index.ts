@@ -10,14 +10,12 @@ import {
   type EndpointInput,
   type GrantDocumentFormat,
   type GrantPeriodFilter,
-  type GrantRate,
   type GrantRateInput,
   type GrantRateProposal,
-  type GrantShare,
   type GrantShareInput,
   type MonthRange,
 } from '@laeretid/domain';
-import { listSource, saveFile, send, usePagedList, useRead } from '../api';
+import { call, listSource, saveFile, send, usePagedList, useRead } from '../api';
 
 type BodyOf<E extends Endpoint> = EndpointInput<E> extends { body: infer Body } ? Body : never;
 
@@ -26,11 +24,11 @@ const exact = { keepPrevious: false };
 
 export const useGrantRates = () => useRead(grantRatesApi.list, { query: { limit: 500 } });
 export const useGrantChoices = () => useRead(grantRatesApi.choices);
-export const useRateEffect = (body: GrantRateProposal) =>
-  useRead(grantRatesApi.preview, { body }, { enabled: !!(body.id ?? body.rate) });
-export const saveRate = (body: GrantRateInput, stored?: GrantRate) =>
-  stored
-    ? send(grantRatesApi.update, { id: stored.id, body: { ...body, updatedAt: stored.updatedAt } })
+export const previewRate = (body: GrantRateProposal) => call(grantRatesApi.preview, { body });
+export const useRateRemovalEffect = (id: string) => useRead(grantRatesApi.preview, { body: { id } });
+export const saveRate = ({ updatedAt, ...body }: GrantRateInput & { updatedAt?: string }, id?: string) =>
+  id && updatedAt
+    ? send(grantRatesApi.update, { id, body: { ...body, updatedAt } })
     : send(grantRatesApi.create, { body });
 export const removeRate = (id: string) => send(grantRatesApi.remove, { id }, { leaving: true });
 
@@ -67,9 +65,9 @@ export const saveClaimDocument = (id: string, format: GrantDocumentFormat) =>
   saveFile(grantClaimsApi.document, { id, query: { format } });
 
 export const useGrantShares = () => usePagedList(listSource(grantSharesApi.list));
-export const saveShare = (body: GrantShareInput, stored?: GrantShare) =>
-  stored
-    ? send(grantSharesApi.update, { id: stored.id, body: { ...body, updatedAt: stored.updatedAt } })
+export const saveShare = ({ updatedAt, ...body }: GrantShareInput & { updatedAt?: string }, id?: string) =>
+  id && updatedAt
+    ? send(grantSharesApi.update, { id, body: { ...body, updatedAt } })
     : send(grantSharesApi.create, { body });
 export const removeShare = (id: string) => send(grantSharesApi.remove, { id });
 export const useStatements = (query: MonthRange) =>
