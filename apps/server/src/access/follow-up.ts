@@ -5,8 +5,8 @@ import { officeAdminsOnly, type Actor } from './actor';
 import { visibleContractIds, visibleContracts } from './contracts';
 
 export function visibleNotes(db: Db, actor: Actor) {
-  const notes = db.selectFrom('notes').where('notes.officeId', '=', actor.officeId);
-  if (actor.role === 'admin') return notes;
+  const notes = db.selectFrom('notes');
+  if (actor.role === 'admin') return notes.where('notes.officeId', '=', actor.officeId);
   return notes
     .where('notes.contractId', 'in', visibleContractIds(db, actor))
     .where((eb) =>

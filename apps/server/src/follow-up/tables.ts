@@ -73,7 +73,8 @@ export const followUpMigrations: Migrations = {
     );
     create index notes_by_date on notes ("officeId", date, arrival);
     create index notes_by_contract on notes ("contractId", "officeId", date, arrival);
-    create index notes_by_author on notes ("authorId", date);
+    -- Without all these columns SQLite looks for the note that closes a step by date, across the whole office.
+    create index notes_by_author on notes ("authorId", "contractId", "officeId", arrival, date, "withdrawnAt");
     create index notes_of_contact on notes ("officeId", "contractId", date, "officeOnly", "authorRole", "withdrawnAt")
       where "withdrawnAt" is null and "authorRole" in ('admin', 'company_contact');
     create index notes_with_step on notes ("stepResponsibleId", "officeId", "stepDate", id)
