@@ -3,7 +3,7 @@ import { changeOffice, type Change, type Services } from './core';
 import { remindOfDeletionDeadlines } from './deletion/daily';
 import { finishErasures } from './deletion/finish';
 import { watchDueDates } from './evaluations/daily';
-import { clearUnattachedFiles } from './files/daily';
+import { clearStrayBytes, clearUnattachedFiles } from './files/daily';
 import { remindOfNextSteps } from './follow-up/daily';
 
 const steps: ((change: Change) => Promise<void>)[] = [
@@ -21,5 +21,6 @@ export async function runDailyJob(services: Services): Promise<void> {
       for (const step of steps) await step(change);
     });
   }
+  await clearStrayBytes(services);
   await finishErasures(services);
 }

@@ -9,8 +9,12 @@ export async function attachFile(
   holder: { kind: HolderKind; id: string; field: string },
 ): Promise<string> {
   const id = fileIdOf(url);
-  const file = await see('files').select('files.holderId').where('files.id', '=', id).executeTakeFirst();
-  if (!file || (file.holderId ?? holder.id) !== holder.id) refuseField(holder.field, 'unknown_file');
+  const file = await see('files')
+    .select(['files.holderId', 'files.holderKind'])
+    .where('files.id', '=', id)
+    .executeTakeFirst();
+  const heldByAnother = file?.holderId && (file.holderId !== holder.id || file.holderKind !== holder.kind);
+  if (!file || heldByAnother) refuseField(holder.field, 'unknown_file');
   await db.updateTable('files').set({ holderKind: holder.kind, holderId: holder.id }).where('id', '=', id).execute();
   return id;
 }

@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 export interface FileStore {
@@ -7,6 +7,7 @@ export interface FileStore {
   read(id: string): Promise<Uint8Array>;
   /** Succeeds also when the file is already gone. */
   remove(id: string): Promise<void>;
+  ids(): Promise<string[]>;
 }
 
 export const filesFolder = (dataDir: string): string => join(dataDir, 'files');
@@ -18,5 +19,6 @@ export async function diskFileStore(dataDir: string): Promise<FileStore> {
     write: (id, bytes) => writeFile(join(folder, id), bytes, { mode: 0o600, flush: true }),
     read: (id) => readFile(join(folder, id)),
     remove: (id) => rm(join(folder, id), { force: true }),
+    ids: () => readdir(folder),
   };
 }

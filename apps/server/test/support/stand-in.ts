@@ -9,6 +9,7 @@ function memoryFileStore(): FileStore {
     write: async (id, bytes) => void files.set(id, bytes),
     read: async (id) => files.get(id) ?? Promise.reject(new Error(`No file ${id}`)),
     remove: async (id) => void files.delete(id),
+    ids: async () => [...files.keys()],
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Endpoint, EndpointInput, EndpointReply } from '@laeretid/domain';
 import { create, type AxiosRequestConfig } from 'axios';
-import { handOverFile } from '../device';
+import { handOverFile, type Download } from '../device';
 import { isOnline, recheckConnection } from './connection';
 import { ApiFailure, toFailure } from './failure';
 import { endSession, useSession } from './session';
@@ -66,15 +66,20 @@ function fileNameIn(disposition: string) {
   return (name ?? 'laeretid').replace(/[/\\]/g, '-');
 }
 
-/** Downloads a file reply on the web, and offers it in the share sheet on a phone. */
-export async function saveFile<E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E, never>) {
+export async function downloadFile(endpoint: Endpoint, input: unknown, signal?: AbortSignal): Promise<Download> {
   const { data, headers } = await requestEndpoint<ArrayBuffer>(endpoint, input, {
     responseType: 'arraybuffer',
     timeout: SLOW_CALL_MS,
+    signal,
   });
-  await handOverFile({
+  return {
     name: fileNameIn(String(headers['content-disposition'])),
     mimeType: String(headers['content-type']),
     bytes: data,
-  });
+  };
+}
+
+/** Downloads a file reply on the web, and offers it in the share sheet on a phone. */
+export async function saveFile<E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E, never>) {
+  await handOverFile(await downloadFile(endpoint, input));
 }

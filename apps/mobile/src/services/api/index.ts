@@ -1,6 +1,16 @@
 export { queryClient, refreshScreen, send } from './cache';
-export { call, request, saveFile, SLOW_CALL_MS } from './call';
+export { call, downloadFile, request, requestEndpoint, saveFile, SLOW_CALL_MS } from './call';
 export { isOnline, onConnectionChange, recheckConnection, useConnectionWatch, useIsOnline } from './connection';
 export { ApiFailure, describeFailure, reportFailure } from './failure';
-export { listSource, readKey, usePagedList, useRead, type ListSource, type Loadable, type PagedList } from './reading';
+export {
+  listAhead,
+  listSource,
+  readAhead,
+  readKey,
+  usePagedList,
+  useRead,
+  type ListSource,
+  type Loadable,
+  type PagedList,
+} from './reading';
 export { endSession, useMe, useSession, type SessionEnd } from './session';

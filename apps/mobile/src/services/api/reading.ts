@@ -1,5 +1,12 @@
 import type { Endpoint, EndpointReply, Page } from '@laeretid/domain';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+import { queryClient } from './cache';
 import { requestEndpoint, type AnyInput, type CallArguments } from './call';
 
 /** What `QueryGate` needs of a query. */
@@ -17,12 +24,17 @@ type ReadOptions = {
 
 export const readKey = (endpoint: Endpoint, input: unknown) => [endpoint.path, input ?? {}] as const;
 
+const readQuery = <E extends Endpoint>(endpoint: E, input: unknown) =>
+  queryOptions<EndpointReply<E>>({
+    queryKey: readKey(endpoint, input),
+    queryFn: async ({ signal }) => (await requestEndpoint<EndpointReply<E>>(endpoint, input, { signal })).data,
+  });
+
 /** Reads one endpoint, cached by its path and input. */
 export function useRead<E extends Endpoint>(endpoint: E, ...[input, options]: CallArguments<E, ReadOptions>) {
   const { keepPrevious, ...rest }: ReadOptions = options ?? {};
   return useQuery<EndpointReply<E>>({
-    queryKey: readKey(endpoint, input),
-    queryFn: async ({ signal }) => (await requestEndpoint<EndpointReply<E>>(endpoint, input, { signal })).data,
+    ...readQuery(endpoint, input),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...rest,
   });
@@ -49,15 +61,20 @@ export function listSource<E extends Endpoint>(
   };
 }
 
+const listQuery = <Item>(source: ListSource<Item>) =>
+  infiniteQueryOptions({
+    queryKey: source.key,
+    queryFn: ({ pageParam, signal }) => source.fetchPage(pageParam, signal),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+
 export function usePagedList<Item>(
   source: ListSource<Item>,
   { keepPrevious = true, ...rest }: ReadOptions = {},
 ): PagedList<Item> {
   const query = useInfiniteQuery({
-    queryKey: source.key,
-    queryFn: ({ pageParam, signal }) => source.fetchPage(pageParam, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...listQuery(source),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
     ...rest,
   });
@@ -73,4 +90,16 @@ export function usePagedList<Item>(
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
   };
+}
+
+const AHEAD = { staleTime: 10 * 60_000 };
+
+/** Fetches what `useRead` would, so that a page that was never opened can be read offline. */
+export const readAhead = <E extends Endpoint>(endpoint: E, ...[input]: CallArguments<E, never>) =>
+  queryClient.fetchQuery({ ...readQuery(endpoint, input), ...AHEAD });
+
+/** The same for the first page of `usePagedList`. */
+export async function listAhead<Item>(source: ListSource<Item>): Promise<Item[]> {
+  const { pages } = await queryClient.fetchInfiniteQuery({ ...listQuery(source), ...AHEAD });
+  return pages.flatMap((page) => page.items);
 }

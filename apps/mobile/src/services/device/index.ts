@@ -1,3 +1,3 @@
-export { forgetHandedFiles, handOverFile } from './handOverFile';
+export { forgetHandedFiles, handOverFile, type Download } from './handOverFile';
 export { copyText, shareLink } from './links';
 export { toast } from './toast';
