@@ -1,6 +1,7 @@
 import { deletionApi, retentionApi } from '@laeretid/domain';
 import { handles, offThread, reads, rehearses, writeAs, writes, type Route } from '../core';
 import { approveRequest, carryOutRequest } from './approval';
+import { exportPerson } from './export';
 import { finishErasures } from './finish';
 import { getRequest, listRequests } from './queries';
 import { declineRequest, requestDeletion, withdrawRequest } from './requests';
@@ -21,6 +22,7 @@ export const deletionRoutes: Route[] = [
   offThread(
     handles(deletionApi.approve, (services, { actor }, { id, body }) => approveRequest(services, actor, id, body)),
   ),
+  offThread(handles(deletionApi.exportPerson, (services, { actor }, { id }) => exportPerson(services, actor, id))),
 
   reads(retentionApi.contracts, (context, { query }) => listExpiredContracts(context, query)),
   reads(retentionApi.persons, (context, { query }) => listExpiredPersons(context, query)),

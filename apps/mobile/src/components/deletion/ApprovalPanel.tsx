@@ -1,4 +1,4 @@
-import { fields, todayInOslo, type DeletionRequest, type ErasurePreview } from '@laeretid/domain';
+import { fields, isIsoDate, todayInOslo, type DeletionRequest, type ErasurePreview } from '@laeretid/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -19,20 +19,22 @@ type Props = { request: DeletionRequest; onDecline: () => void };
 function ApprovalForm({ request, preview, onDecline }: Props & { preview: ErasurePreview }) {
   const { t } = useWords();
   const [today] = useState(() => todayInOslo());
+  // The approval erases a contract's reasons, this one too, so none is asked for.
+  const approval = (ends: boolean, date?: string | null) =>
+    ends ? { endContract: { reason: t('deletion.one'), date } } : {};
   const form = useSchemaForm({
     schema,
     defaults: { endsContract: false, date: today, understood: false },
     guarded: false,
-    // The approval erases a contract's reasons, this one too, so none is asked for.
-    save: ({ endsContract, date }) =>
-      approveRequest(request.id, { endContract: endsContract ? { reason: t('deletion.one'), date } : null }),
+    save: ({ endsContract, date }) => approveRequest(request.id, approval(endsContract, date)),
     onSaved: () => toast.done(t('deletion.approve.done')),
   });
-  const endsContract = useWatch({ control: form.control, name: 'endsContract' });
+  const [endsContract, date] = useWatch({ control: form.control, name: ['endsContract', 'date'] });
+  const asChosen = useErasurePreview(request.id, approval(endsContract && isIsoDate(date ?? ''), date));
   const { runningContract } = preview;
   return (
     <>
-      <ErasureLists summary={preview} />
+      <ErasureLists summary={asChosen.data ?? preview} />
       {runningContract && (
         <>
           <Callout

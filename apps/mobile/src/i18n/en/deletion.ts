@@ -11,7 +11,7 @@ export const deletion = {
   'deletion.answeredOn': 'answered {date}',
   'deletion.decidedBy': 'Decided by',
   'deletion.reference': 'Reference',
-  'deletion.source': 'Came',
+  'deletion.source': 'Source',
   'deletion.source.app': 'Through the app',
   'deletion.source.office': 'Entered by the office',
   'deletion.inTime': 'In time',
@@ -92,7 +92,7 @@ export const deletion = {
   'deletion.receipt.no_mail_server': 'No mail server is set up, so tell the person another way.',
   'deletion.receipt.contractEnded': 'The running contract was cancelled in the same step.',
   'deletion.retention.title': 'Retention',
-  'deletion.retention.subtitle': 'Nothing is purged automatically. The number of years is under Settings.',
+  'deletion.retention.subtitle': 'Nothing is purged automatically. The number of years is under Office settings.',
   'deletion.retention.contracts': 'Contracts past their keep-until date',
   'deletion.retention.contractsHelp':
     'A purge removes the contract with its evaluations, notes, grant periods, files and history.',

@@ -11,7 +11,7 @@ export const deletion: typeof english = {
   'deletion.answeredOn': 'besvart {date}',
   'deletion.decidedBy': 'Avgjort av',
   'deletion.reference': 'Referanse',
-  'deletion.source': 'Kom',
+  'deletion.source': 'Kilde',
   'deletion.source.app': 'Gjennom appen',
   'deletion.source.office': 'Registrert av kontoret',
   'deletion.inTime': 'Innen fristen',

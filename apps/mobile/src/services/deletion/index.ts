@@ -17,7 +17,8 @@ export const useRequestsOf = (personId: string) => useRead(deletionApi.list, { q
 
 export const useRequest = (id: string) => useRead(deletionApi.get, { id });
 
-export const useErasurePreview = (id: string) => useRead(deletionApi.preview, { id, body: {} });
+export const useErasurePreview = (id: string, body: DeletionApproval = {}) =>
+  useRead(deletionApi.preview, { id, body });
 
 export const requestDeletion = (body: EndpointInput<typeof deletionApi.create>['body']) =>
   send(deletionApi.create, { body });
