@@ -99,6 +99,8 @@ const periodColumns = `
   "settledAt" plaintext,
   "settleNote" plaintext`;
 
+// Every query names the office, so the narrower indexes hold it too: without statistics SQLite takes the index that
+// matches the most columns.
 export const grantMigrations: Migrations = {
   '0011-grants': `
     create table "grantRates" (
@@ -127,15 +129,15 @@ export const grantMigrations: Migrations = {
     create unique index grant_claims_by_number on "grantClaims" ("officeId", number);
 
     create table "grantPeriods" (${periodColumns});
-    create unique index grant_periods_by_contract on "grantPeriods" ("contractId", month);
+    create unique index grant_periods_by_contract on "grantPeriods" ("contractId", "officeId", month);
     create index grant_periods_by_month on "grantPeriods" ("officeId", month, status, "amountOre", "receivedOre");
-    create index grant_periods_by_claim on "grantPeriods" ("claimId", status, "amountOre", "receivedOre", "officeId")
+    create index grant_periods_by_claim on "grantPeriods" ("claimId", "officeId", "contractId", status, "amountOre", "receivedOre")
       where "claimId" is not null;
     create index grant_periods_expected on "grantPeriods" ("officeId", "periodEnd") where status = 'expected';
     create index grant_periods_unsettled on "grantPeriods" ("officeId", month) where ${UNSETTLED};
 
     create table "grantRejections" (${periodColumns});
-    create index grant_rejections_by_claim on "grantRejections" ("claimId");
+    create index grant_rejections_by_claim on "grantRejections" ("claimId", "contractId");
     create index grant_rejections_by_contract on "grantRejections" ("contractId");
 
     create table "grantShares" (

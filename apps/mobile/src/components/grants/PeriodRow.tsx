@@ -41,12 +41,10 @@ function PeriodActions({ period, name, linksToClaim }: { period: GrantPeriod; na
       {allowsGrantAction(period, 'reject') && button('reject', 'text')}
       {allowsGrantAction(period, 'reopen') && !period.reopened && button('reopen')}
       {!!period.toSettle?.differenceNok && button('settle')}
-      {linksToClaim && !!period.claimId && (
+      {linksToClaim && !period.toSettle && !!period.claimId && (
         <ActionButton
           compact
-          iconOnly
           variant="text"
-          icon="open"
           label={t('grants.period.openClaim')}
           href={`/grants/claims/${period.claimId}`}
         />
@@ -137,5 +135,5 @@ const styles = StyleSheet.create({
   amount: { fontVariant: ['tabular-nums'] },
   status: { width: 96, alignItems: 'flex-end' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  actions: { width: 300 },
+  actions: { width: 336 },
 });

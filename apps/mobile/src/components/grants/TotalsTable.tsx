@@ -31,7 +31,7 @@ export function TotalsTable({ label, first, rows, total }: Props) {
   return (
     <FiguresTable
       label={label}
-      columns={[first, ...titles.map((title) => ({ title, numeric: true, minWidth: 132 }))]}
+      columns={[first, ...titles.map((title) => ({ title, numeric: true, minWidth: 120 }))]}
       rows={rows.map(({ key, name, href, totals }) => ({ key, cells: [nameCell(name, href), ...figuresOf(totals)] }))}
       totals={total && [t('grants.total'), ...figuresOf(total)]}
     />

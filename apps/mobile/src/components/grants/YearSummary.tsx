@@ -42,7 +42,7 @@ function WhatWaits({ withoutRate }: { withoutRate: number }) {
   const overview = useGrantOverview().data;
   if (!overview) return null;
   if (!overview.hasRates) return <NoRateNote message={t('grants.noRate.first')} />;
-  const count = overview.awaiting.reduce((sum, { periods }) => sum + periods, 0);
+  const count = overview.awaiting.reduce((sum, waiting) => sum + waiting.periods - waiting.withoutRate, 0);
   const amount = kroner(totalOf(overview.awaiting.map(({ amountNok }) => amountNok)));
   return (
     <>
@@ -97,7 +97,7 @@ export function YearSummary() {
                 />
                 <TotalsTable
                   label={title}
-                  first={{ title: t('grants.month'), minWidth: 148 }}
+                  first={{ title: t('grants.month'), minWidth: 132 }}
                   rows={months.map((totals) => {
                     const key = monthOf(totals.month);
                     return { key, name: formatMonth(key, language), href: `/grants/months/${key}`, totals };
