@@ -15,7 +15,7 @@ import { amountIn, atCompanies, pageOfCompanies, periodsIn } from './summary';
 /** The companies' claimed and paid periods in these months, each paid one with its split. */
 export async function loadStatementRows(context: Reading, months: MonthRange, companies: { id: string }[]) {
   const shares = await context.see('grantShares').selectAll().execute();
-  const rows = await atCompanies(periodsIn(context, months), companies)
+  const rows = await atCompanies(context, periodsIn(context, months), companies)
     .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
     .where('grantPeriods.status', 'in', ['claimed', 'paid'])
     .select(['contracts.companyId', 'apprentice.name as apprenticeName', 'grantPeriods.status'])

@@ -1,5 +1,7 @@
 import {
+  firstDayOf,
   halfYearOf,
+  monthsAfter,
   monthsOfYear,
   oreToNok,
   yearMonthOf,
@@ -66,29 +68,29 @@ export async function summariseYear(context: Reading, year: number) {
 export function pageOfCompanies(context: Reading, periods: ReturnType<typeof periodsOf>, query: PageQuery) {
   const theirContracts = context
     .see('contracts')
-    .select('contracts.id')
-    .where(sql<boolean>`contracts."companyId" = organisations.id`)
+    .select('contracts.companyId')
     .where((eb) => eb.exists(periods.select('grantPeriods.id').where(sql<boolean>`"contractId" = contracts.id`)));
   const companies = context
     .see('all_organisations')
     .select(['organisations.id', 'organisations.name', 'organisations.sortKey'])
-    .where((eb) => eb.exists(theirContracts));
+    .where('organisations.id', 'in', theirContracts);
   const by = { 'organisations.sortKey': 'sortKey', 'organisations.id': 'id' } as const;
   return fetchPage(companies, { by }, query, ({ id, name }) => ({ id, companyName: name }));
 }
 
-export const atCompanies = (periods: ReturnType<typeof periodsOf>, companies: { id: string }[]) =>
-  periods.innerJoin('contracts', 'contracts.id', 'grantPeriods.contractId').where(
-    'contracts.companyId',
-    'in',
-    companies.map(({ id }) => id),
-  );
+// Naming the contracts makes SQLite look their periods up, in place of reading all of the months' periods.
+export const atCompanies = ({ see }: Reading, periods: ReturnType<typeof periodsOf>, companies: { id: string }[]) => {
+  const companyIds = companies.map(({ id }) => id);
+  return periods
+    .innerJoin('contracts', 'contracts.id', 'grantPeriods.contractId')
+    .where('contractId', 'in', see('contracts').select('contracts.id').where('contracts.companyId', 'in', companyIds));
+};
 
 export async function summariseCompanies(context: Reading, { year, ...query }: PageQuery & { year: number }) {
   const periods = periodsIn(context, monthsOfYear(year));
   const { items, nextCursor } = await pageOfCompanies(context, periods, query);
   if (items.length === 0) return { items: [], nextCursor };
-  const sums = await atCompanies(periods, items)
+  const sums = await atCompanies(context, periods, items)
     .select(['contracts.companyId', ...statusSums])
     .groupBy(['contracts.companyId', 'grantPeriods.status'])
     .execute();
@@ -101,13 +103,24 @@ export async function summariseContract(context: Reading, id: string): Promise<G
   return toTotals(await periodsOf(context).where('contractId', '=', id).select(statusSums).groupBy('status').execute());
 }
 
-export async function overview(context: Reading): Promise<GrantOverview> {
-  const months = await awaitingClaim(context)
-    .where('month', '<=', yearMonthOf(context.today))
-    .select(['month', ...statusSums])
-    .groupBy(['month', 'status'])
-    .orderBy('month')
+/** Whole months are summed from the index alone. Only this month's periods need their last day looked at. */
+async function awaitingByMonth(context: Reading) {
+  const oldest = await awaitingClaim(context).select('periodEnd').orderBy('periodEnd').limit(1).executeTakeFirst();
+  if (!oldest) return [];
+  const month = yearMonthOf(context.today);
+  const earlier = await sumsByMonth(context, { from: yearMonthOf(oldest.periodEnd), to: monthsAfter(month, -1) });
+  const ended = await awaitingClaim(context)
+    .where('periodEnd', '>=', firstDayOf(month))
+    .select(statusSums)
+    .groupBy('status')
     .execute();
+  return [...earlier, ...ended.map((sums) => ({ ...sums, month }))]
+    .filter(({ status }) => status === 'expected')
+    .sort((a, b) => (a.month < b.month ? -1 : 1));
+}
+
+export async function overview(context: Reading): Promise<GrantOverview> {
+  const months = await awaitingByMonth(context);
   const awaiting = [...groupBy(months, ({ month }) => halfYearOf(month).from)].map(([from, sums]) => {
     const { expected, withoutRate } = toTotals(sums);
     return { ...halfYearOf(from), periods: sumOf(sums, ({ periods }) => periods), withoutRate, amountNok: expected };
