@@ -34,13 +34,13 @@ function RequestDialog({ onClose }: { onClose: () => void }) {
     <Dialog title={t('deletion.ask')} onClose={onClose} actions={actions}>
       <Pile gap="xl">
         <Callout message={t('deletion.ask.intro')} action={<DownloadButton personId={me.id} />} />
+        <KindList look="kept" title={t('deletion.kept')} items={kinds('kept')} />
         <KindList
           look="erased"
           title={t('deletion.will.erased')}
           items={isApprentice ? kinds('erased', 'erased_for_apprentice') : kinds('erased')}
           note={t('deletion.ask.replaced')}
         />
-        <KindList look="kept" title={t('deletion.kept')} items={kinds('kept')} />
       </Pile>
     </Dialog>
   );
