@@ -1,10 +1,10 @@
 import {
   assertContractTakesText,
   assertFresh,
-  isSharedWith,
+  nextStepProblems,
   nextUpdatedAt,
   refuse,
-  refuseField,
+  refuseAny,
   searchKey,
   sharingOf,
   withChanges,
@@ -33,17 +33,13 @@ async function assertStepAllowed(
   note: NoteSharing & { date: string; nextStep: NextStepInput },
   keptResponsibleId?: string | null,
 ): Promise<void> {
-  const { date, responsibleId } = note.nextStep;
-  if (date < note.date) refuseField('nextStep.date', 'step_before_note');
+  const { responsibleId } = note.nextStep;
   // Someone who has since left stays responsible, so that a typing error can still be corrected.
   const candidates =
     responsibleId === keptResponsibleId
       ? context.db.selectFrom('persons').select('persons.role').where('persons.id', '=', responsibleId)
       : peopleOnContract(context, contract).where('persons.id', '=', responsibleId);
-  const responsible = await candidates.executeTakeFirst();
-  if (!responsible || !isSharedWith(responsible.role, note)) {
-    refuseField('nextStep.responsibleId', 'responsible_cannot_see_note');
-  }
+  refuseAny(nextStepProblems(note, (await candidates.executeTakeFirst())?.role));
 }
 
 /** Checks what the author wrote, and gives the note its attachment. */

@@ -1,6 +1,5 @@
 import type { Role } from '../api';
 import type { Phrase } from '../language';
-import type { Note } from './schemas';
 
 export interface NoteSharing {
   visibleToApprentice: boolean;
@@ -41,6 +40,3 @@ export function describeAudience(sharing: NoteSharing): Phrase {
       }
     : { en: 'Seen by the office only.', nb: 'Bare synlig for opplæringskontoret.' };
 }
-
-export const mayTickOff = (person: { id: string; role: Role }, note: Pick<Note, 'authorId' | 'nextStep'>): boolean =>
-  person.role === 'admin' || person.id === note.authorId || person.id === note.nextStep?.responsibleId;

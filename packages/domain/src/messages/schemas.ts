@@ -12,10 +12,12 @@ export type MessageContent = z.output<typeof messageContent>;
 
 export const hasContent = ({ body, imageUrl }: MessageContent): boolean => body.trim() !== '' || Boolean(imageUrl);
 
+const emptyMessage = { ...fields.reports('empty_message'), path: ['body'] };
+
 /** Sending the same `id` again sends no second message. */
 export const messageInput = messageContent
   .extend({ id: fields.id.optional(), threadId: fields.id })
-  .refine(hasContent, { ...fields.reports('empty_message'), path: ['body'] });
+  .refine(hasContent, emptyMessage);
 export type MessageInput = z.output<typeof messageInput>;
 
 /** With a body or an image, the thread starts with that message. Sending the same `id` again makes no second thread. */
@@ -25,6 +27,9 @@ export const threadInput = messageContent.extend({
   participantIds: z.array(fields.id).min(1, fields.reports('no_recipient')).max(MOST_PARTICIPANTS),
 });
 export type ThreadInput = z.output<typeof threadInput>;
+
+/** The app starts no thread without a message. */
+export const firstMessageInput = threadInput.refine(hasContent, emptyMessage);
 
 export const threadSchema = z.object({
   id: z.string(),

@@ -1,3 +1,6 @@
-export default function Screen() {
-  return null;
+import { ContractLog } from '@/components/follow-up/ContractLog';
+import { useApprenticeship } from '@/components/people/apprenticeship';
+
+export default function FollowUpTab() {
+  return <ContractLog contract={useApprenticeship().contract} />;
 }

@@ -1,0 +1,98 @@
+import { messageInput, type Message, type MessageInput } from '@laeretid/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { AttachmentField } from '@/components/files';
+import { Bound, FormFailure, useSchemaForm } from '@/components/form';
+import { useKeptForm } from '@/components/offline';
+import { ActionButton, Pile, Txt } from '@/components/ui';
+import { inputStyles } from '@/components/ui/inputs/Labelled';
+import { useWords } from '@/i18n';
+import { sendMessage } from '@/services/messages';
+import { lettering, measures, palette, space } from '@/theme';
+import { useAttemptId } from './useAttemptId';
+
+const TALLEST = 5 * lettering.body.lineHeight + 2 * space.md;
+
+/** One line until the text needs more, so that the thread stays in sight above the keyboard. */
+export function Composer({ threadId, onSent }: { threadId: string; onSent: () => void }) {
+  const { t } = useWords();
+  const [attaching, setAttaching] = useState(false);
+  const [textHeight, setTextHeight] = useState(0);
+  const blank = { threadId, body: '', imageUrl: '' };
+
+  const form = useSchemaForm({
+    schema: messageInput,
+    defaults: blank,
+    guarded: false,
+    save: (message: MessageInput): Promise<Message> => sendMessage({ ...message, id: attemptId() }),
+    onSaved: (sent): void => {
+      const typed = form.getValues('body') ?? '';
+      const typedMeanwhile = typed.startsWith(sent.body) ? typed.slice(sent.body.length) : typed;
+      form.reset(blank);
+      if (typedMeanwhile) form.setValue('body', typedMeanwhile, { shouldDirty: true });
+      setAttaching(false);
+      onSent();
+    },
+  });
+  const attemptId = useAttemptId(form.control);
+  useKeptForm(form, `message:${threadId}`);
+  const imageUrl = useWatch({ control: form.control, name: 'imageUrl' });
+
+  return (
+    <Pile gap="sm">
+      <FormFailure form={form} />
+      {(attaching || !!imageUrl) && (
+        <AttachmentField form={form} name="imageUrl" label={t('messages.image')} imagesOnly />
+      )}
+      <Bound form={form} name="body" blank="">
+        {({ value, onChange, focusRef, error }) => (
+          <Pile gap="xs">
+            {!!error && (
+              <Txt role="alert" variant="label" tone="wrong">
+                {error}
+              </Txt>
+            )}
+            <View style={styles.line}>
+              <ActionButton
+                iconOnly
+                variant="text"
+                icon="image"
+                label={t('messages.addImage')}
+                onPress={() => setAttaching(!attaching)}
+              />
+              <TextInput
+                ref={focusRef}
+                multiline
+                aria-label={t('messages.message')}
+                placeholder={t('messages.message')}
+                placeholderTextColor={palette.supporting}
+                value={value}
+                onChangeText={onChange}
+                onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
+                style={[
+                  inputStyles.box,
+                  inputStyles.text,
+                  styles.input,
+                  { height: Math.min(Math.max(value ? textHeight : 0, measures.control), TALLEST) },
+                ]}
+              />
+              <ActionButton
+                iconOnly
+                icon="send"
+                label={t('messages.send')}
+                working={form.isSubmitting}
+                onPress={form.submit}
+              />
+            </View>
+          </Pile>
+        )}
+      </Bound>
+    </Pile>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  input: { flex: 1, minWidth: 0, paddingVertical: space.md, lineHeight: lettering.body.lineHeight },
+});
