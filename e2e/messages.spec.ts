@@ -29,7 +29,7 @@ test('an apprentice and an instructor talk, with an image', async ({ office, ope
     .png()
     .toBuffer();
   const chooser = emma.waitForEvent('filechooser');
-  await emma.getByRole('button', { name: /^Choose (an? )?(photo|image)/ }).click();
+  await emma.getByRole('button', { name: 'Choose file' }).click();
   await (await chooser).setFiles({ name: 'tak.png', mimeType: 'image/png', buffer });
   await expect(emma.locator('img[src^="blob:"], img[src^="data:"]')).toBeAttached();
   await emma.getByRole('button', { name: 'Send' }).click();
