@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AttachmentField } from '@/components/files';
 import { Bound, FormFailure, useSchemaForm } from '@/components/form';
-import { useKeptForm } from '@/components/offline';
 import { ActionButton, Pile, Txt } from '@/components/ui';
 import { inputStyles } from '@/components/ui/inputs/Labelled';
 import { useWords } from '@/i18n';
@@ -24,7 +23,6 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
   const form = useSchemaForm({
     schema: messageInput,
     defaults: blank,
-    guarded: false,
     save: (message: MessageInput): Promise<Message> => sendMessage({ ...message, id: attemptId() }),
     onSaved: (sent): void => {
       const typed = form.getValues('body') ?? '';
@@ -36,7 +34,6 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
     },
   });
   const attemptId = useAttemptId(form.control);
-  useKeptForm(form, `message:${threadId}`);
   const imageUrl = useWatch({ control: form.control, name: 'imageUrl' });
 
   return (
