@@ -1,12 +1,18 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { useState } from 'react';
 import { SignedInShell } from '@/components/shell';
-import { useSession } from '@/services/api';
+import { useMe, useSession } from '@/services/api';
+import { useOwnDevice } from '@/services/offline';
 
 /** Every route in this group needs a sign-in, and is returned to after one. */
 export default function GuardedLayout() {
   const token = useSession((session) => session.token);
-  return token ? <SignedInShell key={token} /> : <ToSignIn />;
+  return token ? <SignedIn key={token} /> : <ToSignIn />;
+}
+
+function SignedIn() {
+  const ready = useOwnDevice(useMe().id);
+  return ready ? <SignedInShell /> : null;
 }
 
 function ToSignIn() {

@@ -1,7 +1,9 @@
 import { accountsApi, type EndpointInput, type SignedIn } from '@laeretid/domain';
 import { useEffect } from 'react';
+import { confirm } from '@/components/ui/question';
 import { currentWords, useWords } from '@/i18n';
 import { call, endSession, queryClient, readKey, send, useIsOnline, useRead, useSession } from '../api';
+import { hasUnsentWork } from '../offline';
 
 export { connectToServer, hostOf, isAddressOf, readServerAddress } from './server';
 
@@ -38,6 +40,9 @@ export const changePassword = (body: BodyOf<'changePassword'>) => call(accountsA
 
 /** Signs out on this device also when the server cannot be told. */
 export async function signOut() {
+  const { t } = currentWords();
+  const warning = { title: t('offline.signOut.title'), message: t('offline.signOut.message'), destructive: true };
+  if (hasUnsentWork() && !(await confirm({ ...warning, confirmLabel: t('offline.signOut.confirm') }))) return;
   await call(accountsApi.logout, {}, { timeout: 4_000 }).catch(() => {});
   endSession('left');
 }

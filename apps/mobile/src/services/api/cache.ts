@@ -4,7 +4,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { forgetHandedFiles } from '../device';
 import { requestEndpoint, type CallArguments } from './call';
 import { ApiFailure, reportFailure } from './failure';
-import { useSession } from './session';
+import { useErasures, useSession } from './session';
 
 const isServerTrouble = (error: unknown) =>
   error instanceof ApiFailure && (error.kind === 'server' || error.kind === 'timeout');
@@ -19,6 +19,8 @@ export const queryClient = new QueryClient({
       retry: (failures, error) =>
         failures < 1 && error instanceof ApiFailure && error.isPassing && error.kind !== 'timeout',
       retryDelay: 500,
+      // What was fetched must stay readable offline. The stored copy has a bound of its own.
+      gcTime: Infinity,
     },
   },
 });
@@ -26,6 +28,7 @@ export const queryClient = new QueryClient({
 useSession.subscribe(({ token }, before) => {
   if (token === before.token) return;
   queryClient.clear();
+  useErasures.setState({ count: undefined });
   forgetHandedFiles();
 });
 

@@ -1,9 +1,9 @@
-import type { Endpoint, EndpointInput, EndpointReply } from '@laeretid/domain';
+import { erasuresHeader, type Endpoint, type EndpointInput, type EndpointReply } from '@laeretid/domain';
 import { create, type AxiosRequestConfig } from 'axios';
 import { handOverFile, type Download } from '../device';
 import { isOnline, recheckConnection } from './connection';
 import { ApiFailure, toFailure } from './failure';
-import { endSession, useSession } from './session';
+import { endSession, useErasures, useSession } from './session';
 
 const client = create({ timeout: 20_000 });
 
@@ -22,13 +22,16 @@ export async function request<Data>(config: AxiosRequestConfig, { withToken = tr
   const { server, token } = useSession.getState();
   if (!isOnline() && !config.baseURL) throw new ApiFailure('offline');
   try {
-    return await client.request<Data>({
+    const response = await client.request<Data>({
       baseURL: server ?? undefined,
       // The token must never follow a stored address to another host.
       allowAbsoluteUrls: false,
       ...config,
       headers: { ...config.headers, ...(withToken && token && { Authorization: `Bearer ${token}` }) },
     });
+    const count = response.headers[erasuresHeader] as string | undefined;
+    if (count !== undefined && token === useSession.getState().token) useErasures.setState({ count });
+    return response;
   } catch (error) {
     const failure = toFailure(error);
     if (failure instanceof ApiFailure) {

@@ -27,6 +27,9 @@ export const useSession = create<Session>()(
   ),
 );
 
+/** How many erasures the office had made at the last reply. */
+export const useErasures = create<{ count?: string }>(() => ({}));
+
 export const endSession = (ended: SessionEnd) => useSession.setState({ token: null, ended });
 
 /** The signed-in person. For screens inside the guarded group. */

@@ -1,0 +1,2 @@
+export { useKeptForm } from './useKeptForm';
+export { WaitingPanel } from './WaitingPanel';

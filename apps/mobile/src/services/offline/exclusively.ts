@@ -1,0 +1,10 @@
+const tails = new Map<string, Promise<unknown>>();
+
+export function exclusively<T>(name: string, work: () => Promise<T>): Promise<T> {
+  const result = (tails.get(name) ?? Promise.resolve()).then(work);
+  tails.set(
+    name,
+    result.catch(() => {}),
+  );
+  return result;
+}
