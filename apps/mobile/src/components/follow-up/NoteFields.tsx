@@ -87,7 +87,7 @@ export function NoteFields({ attachment, ...step }: StepProps & { attachment: Re
   const { form } = step;
   return (
     <>
-      <Columns min={150}>
+      <Columns>
         <DateField form={form} name="date" label={t('common.date')} />
         <SelectField form={form} name="type" label={t('followUp.type')} options={types} />
       </Columns>

@@ -54,7 +54,7 @@ export const followUp = {
   'followUp.officeSubtitle':
     'Longest silence first. Flagged after {days} days without a note from the office or the company.',
   'followUp.notesSubtitle': 'Every note in the office, newest first.',
-  'followUp.searchStandings': 'Search apprentice or company',
+  'followUp.searchStandings': 'Apprentice or company',
   'followUp.mine': 'Only mine',
   'followUp.flaggedOnly': 'Only flagged',
   'followUp.byCompany': 'Group by company',

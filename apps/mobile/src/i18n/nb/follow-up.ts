@@ -54,7 +54,7 @@ export const followUp: typeof english = {
   'followUp.officeSubtitle':
     'Lengst uten kontakt først. Flagges etter {days} dager uten notat fra opplæringskontoret eller bedriften.',
   'followUp.notesSubtitle': 'Alle notater i opplæringskontoret, nyeste først.',
-  'followUp.searchStandings': 'Søk på lærling eller bedrift',
+  'followUp.searchStandings': 'Lærling eller bedrift',
   'followUp.mine': 'Bare mine',
   'followUp.flaggedOnly': 'Bare flaggede',
   'followUp.byCompany': 'Grupper etter bedrift',
