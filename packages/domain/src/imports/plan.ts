@@ -17,13 +17,13 @@ const termFields = [
   'county',
 ] as const;
 
-type Values = Partial<ImportValues>;
+type Values = { [Field in ImportField]?: ImportValues[Field] | null };
 
 /** The office as it is stored, under the import's names for the fields. */
 export interface StoredOffice {
   companies: readonly (Values & { orgNumber: string })[];
   apprentices: readonly (Values & { email: string })[];
-  contracts: readonly (Values & Pick<Contract, 'status' | 'startDate'> & { email: string; orgNumber: string })[];
+  contracts: readonly (Contract & { email: string; orgNumber: string })[];
   /** Addresses in the file that anyone but this office's apprentices has. */
   takenEmails: ReadonlySet<string>;
   trades: readonly string[];
@@ -69,7 +69,7 @@ const storedBy = <T extends Values>(records: readonly T[], keyOf: (record: T) =>
   new Map<string, Known>(records.map((values) => [keyOf(values), { values, stored: true, lines: {} }]));
 
 const contractKey = ({ email, orgNumber, startDate }: Values) => `${email} ${orgNumber} ${startDate}`;
-const personKey = ({ name = '', birthDate }: Values) => `${searchKey(name)} ${birthDate}`;
+const personKey = ({ name, birthDate }: Values) => `${searchKey(name ?? '')} ${birthDate}`;
 
 /** What the rows would add to the office, and where they disagree with it or with each other. */
 export function planImport({ rows, problems, headingOf }: ReadRows, office: StoredOffice, today: IsoDate): ImportPlan {
