@@ -23,7 +23,10 @@ const words = {
 } satisfies Record<Language, unknown>;
 
 /** By company, since that is where the strips are handed out. */
-export function codeSheet({ actor: { language }, settings, today }: Reading, people: InvitedPerson[]): Promise<FileReply> {
+export function codeSheet(
+  { actor: { language }, settings, today }: Reading,
+  people: InvitedPerson[],
+): Promise<FileReply> {
   const say = words[language];
   const lastDay = formatDate(todayInOslo(new Date(people[0]?.invite.expiresAt ?? today)));
   const steps = fillIn(say.steps, { address: `${settings.publicUrl}/invite`, date: lastDay });

@@ -42,7 +42,15 @@ function waitingPersons({ see, now }: Reading) {
       sql<number>`1`.as('hasAccount'),
       eb
         .case()
-        .when(eb.exists(eb.selectFrom('codes').select('codes.id').whereRef('codes.personId', '=', 'persons.id').where('codes.expiresAt', '>', now)))
+        .when(
+          eb.exists(
+            eb
+              .selectFrom('codes')
+              .select('codes.id')
+              .whereRef('codes.personId', '=', 'persons.id')
+              .where('codes.expiresAt', '>', now),
+          ),
+        )
         .then(sql.lit(1))
         .else(sql.lit(0))
         .end()
@@ -59,7 +67,11 @@ function namedContacts(context: Reading) {
   return visibleCompanies(context)
     .where('organisations.id', 'in', firstOfEachAddress)
     .where((eb) =>
-      eb.not(eb.exists(eb.selectFrom('persons').select('persons.id').whereRef('persons.email', '=', 'organisations.contactEmail'))),
+      eb.not(
+        eb.exists(
+          eb.selectFrom('persons').select('persons.id').whereRef('persons.email', '=', 'organisations.contactEmail'),
+        ),
+      ),
     )
     .select((eb) => [
       'organisations.id',
@@ -82,7 +94,9 @@ function invitees(context: Reading, { role, q, again }: InviteeFilter) {
     .see('offices')
     .crossJoin(waitingPersons(context).unionAll(namedContacts(context)).as('invitee'))
     .$if(role !== undefined, (query) => query.where('invitee.role', '=', role ?? 'apprentice'))
-    .$if(!!q, (query) => query.where(containsText(['invitee.searchKey', 'invitee.companyKey', 'invitee.email'], q ?? '')))
+    .$if(!!q, (query) =>
+      query.where(containsText(['invitee.searchKey', 'invitee.companyKey', 'invitee.email'], q ?? '')),
+    )
     .$if(!again, (query) => query.where('invitee.hasInvite', '=', 0));
 }
 

@@ -41,7 +41,12 @@ async function addParties(context: Writing, plan: ImportPlan, parties: Parties):
   for (const person of await addPeople(context, apprentices)) parties.set(person.email ?? '', person);
 }
 
-function activeContracts(context: Writing, plan: ImportPlan, parties: Parties, query: ImportInput['query']): Contract[] {
+function activeContracts(
+  context: Writing,
+  plan: ImportPlan,
+  parties: Parties,
+  query: ImportInput['query'],
+): Contract[] {
   const { evaluationsHandledUntil, grantsClaimedUntil } = query;
   return plan.contracts.map((values) => {
     // On a dry run a new company or apprentice has no id, and its key serves as one.
@@ -55,11 +60,19 @@ function activeContracts(context: Writing, plan: ImportPlan, parties: Parties, q
       evaluationsHandledUntil,
       grantsClaimedUntil,
     };
-    return activated(newDraft(context, terms, { companyName: company.name, apprenticeName: apprentice.name }), context.now);
+    return activated(
+      newDraft(context, terms, { companyName: company.name, apprenticeName: apprentice.name }),
+      context.now,
+    );
   });
 }
 
-function whatTheDatesSkip({ today }: Writing, office: LoadedOffice, contracts: Contract[], query: ImportInput['query']) {
+function whatTheDatesSkip(
+  { today }: Writing,
+  office: LoadedOffice,
+  contracts: Contract[],
+  query: ImportInput['query'],
+) {
   const dueDates = contracts.flatMap((contract) => duePeriods(contract).map(({ dueDate }) => dueDate));
   const made = dueDates.filter((dueDate) => dueDate > (query.evaluationsHandledUntil ?? ''));
   // A day that an apprentice's earlier contract covers earns nothing here, so those are planned too.

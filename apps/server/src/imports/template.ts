@@ -4,7 +4,10 @@ import { spreadsheetReply } from '../documents';
 
 const needed: Phrase = { en: 'Required.', nb: 'Må fylles ut.' };
 const optional: Phrase = { en: 'May be empty.', nb: 'Kan stå tom.' };
-const date: Phrase = { en: 'Required. A date, such as 01.08.2026.', nb: 'Må fylles ut. En dato, for eksempel 01.08.2026.' };
+const date: Phrase = {
+  en: 'Required. A date, such as 01.08.2026.',
+  nb: 'Må fylles ut. En dato, for eksempel 01.08.2026.',
+};
 
 const guide = {
   name: { en: 'Required. First name and Last name work too.', nb: 'Må fylles ut. Fornavn og Etternavn går også.' },

@@ -35,12 +35,17 @@ function unpackXml(bytes: Uint8Array): Map<string, Uint8Array[]> {
 /** The reader fills in every cell up to the farthest, so one stray value in a far corner would cost gigabytes. */
 function cellsSpanned(xml: string): number {
   let [row, lastRow, lastFilledRow, lastColumn] = [0, 0, 0, 0];
-  for (const [tag, letters = '', digits] of xml.matchAll(/<(?:\w+:)?(?:row|c)\s(?:[^<>]*?\s)?r=["']([A-Z]*)(\d+)[^<>]*>/g)) {
+  for (const [tag, letters = '', digits] of xml.matchAll(
+    /<(?:\w+:)?(?:row|c)\s(?:[^<>]*?\s)?r=["']([A-Z]*)(\d+)[^<>]*>/g,
+  )) {
     row = letters ? Math.max(row, Number(digits)) : Number(digits);
     lastRow = Math.max(lastRow, row);
     if (!letters || tag.endsWith('/>')) continue;
     lastFilledRow = row;
-    lastColumn = Math.max(lastColumn, [...letters].reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0));
+    lastColumn = Math.max(
+      lastColumn,
+      [...letters].reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0),
+    );
   }
   return lastRow + lastFilledRow * lastColumn;
 }

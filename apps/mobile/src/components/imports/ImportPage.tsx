@@ -1,0 +1,160 @@
+import type { ImportReport } from '@laeretid/domain';
+import { ProgressBar } from '@/components/files';
+import { ActionButton, ButtonGroup, Callout, Facts, PageFrame, Panel, Pile, Spinner, Txt } from '@/components/ui';
+import { useWords } from '@/i18n';
+import { ApiFailure, describeFailure, reportFailure } from '@/services/api';
+import { saveImportTemplate } from '@/services/imports';
+import { ColumnsPanel } from './ColumnsPanel';
+import { FindingsPanel } from './FindingsPanel';
+import { HandoverPanel } from './HandoverPanel';
+import { useImport, type ImportFlow } from './useImport';
+
+function Counts({ report: { created, unchanged } }: { report: ImportReport }) {
+  const { t } = useWords();
+  return (
+    <Facts
+      items={[
+        { label: t('imports.count.contracts'), value: String(created.contracts) },
+        { label: t('imports.count.apprentices'), value: String(created.apprentices) },
+        { label: t('imports.count.companies'), value: String(created.companies) },
+        unchanged > 0 && { label: t('imports.count.unchanged'), value: String(unchanged) },
+      ]}
+    />
+  );
+}
+
+function Progress({ sent, then }: { sent: number; then: string }) {
+  const { t } = useWords();
+  const label = sent < 1 ? t('imports.sending') : then;
+  return (
+    <Pile gap="sm">
+      <Txt variant="supporting" aria-live="polite">
+        {label}
+      </Txt>
+      {sent < 1 ? <ProgressBar label={label} share={sent} /> : <Spinner />}
+    </Pile>
+  );
+}
+
+function FilePanel({ flow }: { flow: ImportFlow }) {
+  const words = useWords();
+  const { t } = words;
+  const { file, report, failure } = flow;
+  const needsCorrecting = !!report?.problems.length;
+  return (
+    <Panel title={t('imports.file.title')} subtitle={file?.name}>
+      {!file && <Txt>{t('imports.file.help')}</Txt>}
+      {flow.isChecking && !report && <Progress sent={flow.sent} then={t('imports.checking')} />}
+      {failure !== undefined && (
+        <Callout
+          tone="wrong"
+          message={describeFailure(failure, words)}
+          action={
+            failure instanceof ApiFailure &&
+            failure.isPassing && (
+              <ActionButton compact variant="outlined" label={t('common.retry')} onPress={flow.checkAgain} />
+            )
+          }
+        />
+      )}
+      <ButtonGroup>
+        <ActionButton
+          icon="upload"
+          variant={report && !needsCorrecting ? 'outlined' : 'filled'}
+          label={t(needsCorrecting ? 'imports.file.again' : file ? 'imports.file.another' : 'imports.file.choose')}
+          disabled={flow.importing}
+          // The button must not wait for the picker, which some browsers never report as closed.
+          onPress={() => void flow.pickFile().catch(reportFailure)}
+        />
+        {!report && (
+          <ActionButton
+            variant="text"
+            icon="download"
+            label={t('imports.file.template')}
+            onPress={saveImportTemplate}
+          />
+        )}
+      </ButtonGroup>
+    </Panel>
+  );
+}
+
+function Checked({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
+  const { t } = useWords();
+  const { problems, notes, created } = report;
+  return (
+    <>
+      {problems.length > 0 && (
+        <FindingsPanel
+          title={t('imports.problems.title', { count: problems.length })}
+          help={t('imports.problems.help')}
+          findings={problems}
+        />
+      )}
+      {problems.length === 0 && (
+        <Callout
+          tone={created.contracts > 0 ? 'good' : 'info'}
+          message={created.contracts > 0 ? t('imports.ready', { count: created.contracts }) : t('imports.nothingNew')}
+        />
+      )}
+      <ColumnsPanel report={report} chosen={flow.chosen} onChoose={flow.choose} disabled={flow.importing} />
+      {problems.length === 0 && notes.length > 0 && (
+        <FindingsPanel
+          title={t('imports.notes.title', { count: notes.length })}
+          help={t('imports.notes.help')}
+          findings={notes}
+        />
+      )}
+      {created.contracts > 0 && (
+        <>
+          <HandoverPanel flow={flow} report={report} />
+          <Panel title={t('imports.confirm.title')} subtitle={t('imports.confirm.help')}>
+            <Counts report={report} />
+            {flow.importing && <Progress sent={flow.sent} then={t('imports.saving', { count: created.contracts })} />}
+            <ButtonGroup>
+              <ActionButton
+                label={t('imports.confirm.action', { count: created.contracts })}
+                disabled={!flow.canConfirm}
+                onPress={flow.confirm}
+              />
+            </ButtonGroup>
+          </Panel>
+        </>
+      )}
+    </>
+  );
+}
+
+export function ImportPage() {
+  const { t } = useWords();
+  const flow = useImport();
+  return (
+    <PageFrame title={t('imports.title')} subtitle={t('imports.subtitle')} width="form">
+      {flow.imported ? (
+        <Panel title={t('imports.done.title')}>
+          <Counts report={flow.imported} />
+          <Txt>{t('imports.done.next')}</Txt>
+          <ButtonGroup>
+            <ActionButton icon="invite" label={t('imports.invites.title')} href="/import/invites" />
+            <ActionButton variant="outlined" label={t('imports.done.apprentices')} href="/apprentices" />
+            <ActionButton
+              variant="text"
+              label={t('imports.done.more')}
+              onPress={() => void flow.pickFile().catch(reportFailure)}
+            />
+          </ButtonGroup>
+        </Panel>
+      ) : (
+        <FilePanel flow={flow} />
+      )}
+      {flow.report && <Checked flow={flow} report={flow.report} />}
+      {!flow.file && !flow.imported && (
+        <Panel title={t('imports.later.title')} subtitle={t('imports.later.help')}>
+          <ButtonGroup>
+            <ActionButton variant="outlined" icon="invite" label={t('imports.invites.title')} href="/import/invites" />
+          </ButtonGroup>
+        </Panel>
+      )}
+    </PageFrame>
+  );
+}
