@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { contractsApi, grantsApi } from '@laeretid/domain';
+import { contractsApi, grantRatesApi } from '@laeretid/domain';
 import type { Page } from '@playwright/test';
 import { messyList, workbookOf } from '../apps/server/test/imports/files';
 import { expect, expectAccessible, test, textOfPdf } from './support';
@@ -15,7 +15,7 @@ test('an office imports a messy workbook of 300 rows, corrects two, and invites 
   openAs,
 }) => {
   const year = new Date().getFullYear() - 1;
-  await office.admin.call(grantsApi.createRate, { body: { validFrom: `${year}-01-01`, monthlyAmountNok: '10000' } });
+  await office.admin.call(grantRatesApi.create, { body: { validFrom: `${year}-01-01`, monthlyAmountNok: '10000' } });
   const list = messyList(300, year);
   const flawed = list.map((row) => [...row]);
   flawed[16][7] = 123456789;

@@ -1,4 +1,4 @@
-import { companiesApi, contractsApi, grantsApi, importsApi, peopleApi, type EndpointInput } from '@laeretid/domain';
+import { companiesApi, contractsApi, grantPeriodsApi, grantRatesApi, importsApi, peopleApi, type EndpointInput } from '@laeretid/domain';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { openOffice, startTestServer, type TestOffice, type TestServer } from '../support';
@@ -176,7 +176,7 @@ test('dates with slashes follow the order that the file shows, or the one chosen
 });
 
 test('the two dates skip earlier work, and the dry run says how much', async () => {
-  await office.admin.call(grantsApi.createRate, { body: { validFrom: '2025-01-01', monthlyAmountNok: '10000' } });
+  await office.admin.call(grantRatesApi.create, { body: { validFrom: '2025-01-01', monthlyAmountNok: '10000' } });
   const file = csvOf([newRow()]);
   const dates = { evaluationsHandledUntil: '2026-02-01', grantsClaimedUntil: '2025-12-31' };
   expect(await run(file, { dryRun: true })).toMatchObject({
@@ -190,7 +190,7 @@ test('the two dates skip earlier work, and the dry run says how much', async () 
   await run(file, dates);
   const [contract] = await contracts();
   expect((await office.evaluationsOf(contract)).map(({ periodNo }) => periodNo)).toEqual([2, 3, 4]);
-  const periods = await office.admin.call(grantsApi.listPeriods, { query: { contractId: contract.id } });
+  const periods = await office.admin.call(grantPeriodsApi.list, { query: { contractId: contract.id } });
   expect([periods.items.length, periods.items[0].periodStart]).toEqual([20, '2026-01-01']);
 });
 
