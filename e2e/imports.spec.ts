@@ -36,8 +36,7 @@ test('an office imports a messy workbook of 300 rows, corrects two, and invites 
   await expect(page.getByText('No problems found. 300 contracts are ready.')).toBeVisible();
   await expect(page.getByLabel('Grants claimed until')).toHaveValue('');
   await page.getByLabel('Grants claimed until').fill(`31.12.${year}`);
-  await expect(page.getByText(`August–December ${year}: 1500 grant periods are skipped`)).toBeVisible();
-  await expect(page.getByText('That is kr 12 000 000,00.')).toBeVisible();
+  await expect(page.getByText(`Skips 1500 periods (August–December ${year})`)).toContainText('12 000 000,00');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Import 300 contracts' }).click();
   await expect(page.getByText('The import is done')).toBeVisible({ timeout: 20_000 });
@@ -55,4 +54,10 @@ test('an office imports a messy workbook of 300 rows, corrects two, and invites 
   expect(new Set(sheet.match(/\b\w{4}(-\w{4}){3}\b/g)).size).toBe(359);
   expect(sheet).toContain('Geir Haugen');
   await expect(page.getByText('All (0 of 1 chosen)')).toBeVisible();
+
+  await page.goto('/import');
+  await page.getByRole('button', { name: /^Move earlier/ }).click();
+  await page.getByRole('dialog').getByLabel('Grants claimed until').fill(`31.10.${year}`);
+  await page.getByRole('dialog').getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText(`Grants claimed until 31.10.${year}`)).toBeVisible({ timeout: 20_000 });
 });

@@ -1,4 +1,12 @@
-import { companiesApi, contractsApi, grantPeriodsApi, grantRatesApi, importsApi, peopleApi, type EndpointInput } from '@laeretid/domain';
+import {
+  companiesApi,
+  contractsApi,
+  grantPeriodsApi,
+  grantRatesApi,
+  importsApi,
+  peopleApi,
+  type EndpointInput,
+} from '@laeretid/domain';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { openOffice, startTestServer, type TestOffice, type TestServer } from '../support';
@@ -192,6 +200,21 @@ test('the two dates skip earlier work, and the dry run says how much', async () 
   expect((await office.evaluationsOf(contract)).map(({ periodNo }) => periodNo)).toEqual([2, 3, 4]);
   const periods = await office.admin.call(grantPeriodsApi.list, { query: { contractId: contract.id } });
   expect([periods.items.length, periods.items[0].periodStart]).toEqual([20, '2026-01-01']);
+
+  const move = { field: 'grantsClaimedUntil', from: '2025-12-31' } as const;
+  const later = await office.admin.refusal(importsApi.moveHandoverDate, { body: { ...move, to: '2026-01-31' } });
+  expect(later.code).toBe('only_earlier');
+  await office.admin.call(importsApi.moveHandoverDate, { body: { ...move, to: '2025-09-30' } });
+  await office.admin.call(importsApi.moveHandoverDate, {
+    body: { field: 'evaluationsHandledUntil', from: '2026-02-01', to: null },
+  });
+  expect((await office.admin.call(importsApi.handoverDates)).items).toEqual([
+    { field: move.field, date: '2025-09-30', contracts: 1 },
+  ]);
+  expect((await office.admin.call(grantPeriodsApi.list, { query: { contractId: contract.id } })).items).toHaveLength(
+    23,
+  );
+  expect(await office.evaluationsOf(contract)).toHaveLength(4);
 });
 
 describe('a workbook', () => {

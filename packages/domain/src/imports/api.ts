@@ -56,6 +56,19 @@ const importQuery = z.object({
   dateOrder: z.enum(dateOrders).optional(),
 });
 
+export const handoverFields = ['grantsClaimedUntil', 'evaluationsHandledUntil'] as const;
+
+const handoverDateSchema = z.object({ field: z.enum(handoverFields), date: z.string(), contracts: z.number() });
+export type HandoverDate = z.output<typeof handoverDateSchema>;
+
+const handoverMove = z.object({
+  field: z.enum(handoverFields),
+  from: fields.date,
+  /** Null skips nothing. */
+  to: fields.clearable(fields.date),
+});
+export type HandoverMove = z.output<typeof handoverMove>;
+
 const inviteeRoles = ['apprentice', 'company_contact'] as const;
 
 const inviteeSchema = z.object({
@@ -100,6 +113,21 @@ export const importsApi = defineEndpoints({
     summary: 'An empty workbook with the headings',
     roles: adminOnly,
     response: 'file',
+  },
+  handoverDates: {
+    method: 'GET',
+    path: '/imports/dates',
+    summary: 'The "handled until" and "claimed until" dates that running contracts have',
+    roles: adminOnly,
+    response: pageOf(handoverDateSchema),
+  },
+  moveHandoverDate: {
+    method: 'POST',
+    path: '/imports/dates/move',
+    summary: 'Move one of those dates earlier on every running contract that has it',
+    roles: adminOnly,
+    body: handoverMove,
+    response: z.object({ contracts: z.number() }),
   },
   invitees: {
     method: 'GET',

@@ -1,5 +1,6 @@
-import { defaultScheme, isRunning, type Contract } from '../contracts';
+import { isRunning, type Contract } from '../contracts';
 import type { IsoDate } from '../dates';
+import { counties, stateSchemes } from '../grants';
 import type { Problem } from '../problems';
 import { searchKey } from '../text';
 import type { ImportField, ImportRow, ImportValues, ReadRows } from './rows';
@@ -51,6 +52,8 @@ interface Known {
 const schemeKey = (scheme: string) =>
   searchKey(scheme).replace(/^basis ?([12])$/, (_, n: string) => `basis ${'i'.repeat(Number(n))}`);
 
+const countyKey = (county: string) => searchKey(county).replace(/ fylke(skommune)?$/, '');
+
 function comparable(field: ImportField, value: string | number): string {
   if (field === 'phone')
     return String(value)
@@ -92,7 +95,8 @@ export function planImport({ rows, problems, headingOf }: ReadRows, office: Stor
   );
   const emailsByPerson = new Map(office.apprentices.map((person) => [personKey(person), person.email]));
   const spellTrade = speller(office.trades);
-  const spellScheme = speller([defaultScheme, 'Basis II', ...office.schemes], schemeKey);
+  const spellCounty = speller(counties, countyKey);
+  const spellScheme = speller([...stateSchemes, ...office.schemes], schemeKey);
 
   const finding = ({ line, values }: ImportRow, field: ImportField, problem: Problem): Finding => ({
     row: line,
@@ -125,6 +129,7 @@ export function planImport({ rows, problems, headingOf }: ReadRows, office: Stor
     const { values } = row;
     const { email, orgNumber, startDate } = values;
     values.trade &&= spellTrade(values.trade);
+    values.county &&= spellCounty(values.county);
     values.scheme &&= spellScheme(values.scheme);
 
     const company = orgNumber && match(companies, orgNumber, row, companyFields);

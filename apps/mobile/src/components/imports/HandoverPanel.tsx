@@ -1,26 +1,9 @@
-import { formatMonths, formatNok, isIsoDate, type ImportReport } from '@laeretid/domain';
+import { isIsoDate, type ImportReport } from '@laeretid/domain';
 import { useState } from 'react';
+import { SkippedGrantsNote } from '@/components/grants/SkippedGrantsNote';
 import { Callout, DateBox, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
 import type { ImportDates, ImportFlow } from './useImport';
-
-function SkippedGrants({ skipped }: { skipped: ImportReport['skippedGrants'] }) {
-  const { t, language } = useWords();
-  const { firstMonth: from, lastMonth: to, periods, withoutRate, amountNok } = skipped;
-  if (!from || !to) return <Callout message={t('imports.grants.none')} />;
-  const sentences = [
-    withoutRate < periods && t('imports.grants.amount', { amount: formatNok(amountNok) }),
-    withoutRate > 0 && t('imports.grants.withoutRate', { count: withoutRate }),
-    t('imports.grants.warning'),
-  ];
-  return (
-    <Callout
-      tone="attention"
-      title={t('imports.grants.skipped', { count: periods, months: formatMonths({ from, to }, language) })}
-      message={sentences.filter(Boolean).join(' ')}
-    />
-  );
-}
 
 /** The two dates that keep work done in the old system out of this one. Neither has a default. */
 export function HandoverPanel({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
@@ -59,7 +42,8 @@ export function HandoverPanel({ flow, report }: { flow: ImportFlow; report: Impo
         <Callout tone={pastDue > 0 ? 'attention' : 'info'} message={evaluationSentences.filter(Boolean).join(' ')} />
       )}
       <DateBox {...box('grantsClaimedUntil')} label={t('imports.grants.label')} help={t('imports.grants.help')} />
-      {isChecking ? checking : <SkippedGrants skipped={report.skippedGrants} />}
+      {isIsoDate(dates.grantsClaimedUntil) &&
+        (isChecking ? checking : <SkippedGrantsNote skipped={report.skippedGrants} />)}
     </Panel>
   );
 }

@@ -4,6 +4,7 @@ import { ActionButton, ButtonGroup, Callout, Facts, PageFrame, Panel, Pile, Spin
 import { useWords } from '@/i18n';
 import { ApiFailure, describeFailure, reportFailure } from '@/services/api';
 import { saveImportTemplate } from '@/services/imports';
+import { AfterwardsPanel } from './AfterwardsPanel';
 import { ColumnsPanel } from './ColumnsPanel';
 import { FindingsPanel } from './FindingsPanel';
 import { HandoverPanel } from './HandoverPanel';
@@ -148,13 +149,7 @@ export function ImportPage() {
         <FilePanel flow={flow} />
       )}
       {flow.report && <Checked flow={flow} report={flow.report} />}
-      {!flow.file && !flow.imported && (
-        <Panel title={t('imports.later.title')} subtitle={t('imports.later.help')}>
-          <ButtonGroup>
-            <ActionButton variant="outlined" icon="invite" label={t('imports.invites.title')} href="/import/invites" />
-          </ButtonGroup>
-        </Panel>
-      )}
+      {!flow.file && !flow.imported && <AfterwardsPanel />}
     </PageFrame>
   );
 }

@@ -47,17 +47,6 @@ export const imports = {
   'imports.grants.label': 'Grants claimed until',
   'imports.grants.help':
     'The last day covered by a claim that you have sent, not the day you sent it. Counties pay in arrears.',
-  'imports.grants.none': 'No grant periods are skipped.',
-  'imports.grants.skipped': {
-    one: '{months}: 1 grant period is skipped',
-    other: '{months}: {count} grant periods are skipped',
-  },
-  'imports.grants.amount': 'That is kr {amount}.',
-  'imports.grants.withoutRate': {
-    one: '1 has no rate set under Grants, so its amount is not counted.',
-    other: '{count} have no rate set under Grants, so their amount is not counted.',
-  },
-  'imports.grants.warning': 'Læretid will never ask you to claim these.',
   'imports.count.contracts': 'New contracts',
   'imports.count.apprentices': 'New apprentices',
   'imports.count.companies': 'New companies',
@@ -72,6 +61,13 @@ export const imports = {
   'imports.done.more': 'Import another file',
   'imports.later.title': 'After an import',
   'imports.later.help': 'Importing invites nobody. Invite all or some when you are ready.',
+  'imports.later.move': 'Move earlier',
+  'imports.later.moveHelp': {
+    one: 'Creates what was skipped after this day, on 1 contract. Empty skips nothing. It cannot be moved later again.',
+    other:
+      'Creates what was skipped after this day, on {count} contracts. Empty skips nothing. It cannot be moved later again.',
+  },
+  'imports.later.contracts': { one: '1 running contract', other: '{count} running contracts' },
   'imports.invites.title': 'Invite several',
   'imports.invites.subtitle': 'Apprentices and contact persons who have not joined.',
   'imports.invites.role': 'Role',

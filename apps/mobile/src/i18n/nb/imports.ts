@@ -50,17 +50,6 @@ export const imports: typeof english = {
   'imports.grants.label': 'Tilskudd krevd til og med',
   'imports.grants.help':
     'Siste dag som et innsendt krav dekker, ikke dagen du sendte det. Fylkene betaler etterskuddsvis.',
-  'imports.grants.none': 'Ingen tilskuddsperioder utelates.',
-  'imports.grants.skipped': {
-    one: '{months}: 1 tilskuddsperiode utelates',
-    other: '{months}: {count} tilskuddsperioder utelates',
-  },
-  'imports.grants.amount': 'Det utgjør kr {amount}.',
-  'imports.grants.withoutRate': {
-    one: '1 mangler sats under Tilskudd, så beløpet er ikke regnet med.',
-    other: '{count} mangler sats under Tilskudd, så beløpet er ikke regnet med.',
-  },
-  'imports.grants.warning': 'Læretid vil aldri be deg kreve disse.',
   'imports.count.contracts': 'Nye lærekontrakter',
   'imports.count.apprentices': 'Nye lærlinger',
   'imports.count.companies': 'Nye bedrifter',
@@ -75,6 +64,13 @@ export const imports: typeof english = {
   'imports.done.more': 'Importer en fil til',
   'imports.later.title': 'Etter en import',
   'imports.later.help': 'En import inviterer ingen. Inviter alle eller noen når du er klar.',
+  'imports.later.move': 'Sett tidligere',
+  'imports.later.moveHelp': {
+    one: 'Oppretter det som ble utelatt etter denne dagen, på 1 lærekontrakt. Tom dato utelater ingenting. Datoen kan ikke settes senere igjen.',
+    other:
+      'Oppretter det som ble utelatt etter denne dagen, på {count} lærekontrakter. Tom dato utelater ingenting. Datoen kan ikke settes senere igjen.',
+  },
+  'imports.later.contracts': { one: '1 løpende lærekontrakt', other: '{count} løpende lærekontrakter' },
   'imports.invites.title': 'Inviter flere',
   'imports.invites.subtitle': 'Lærlinger og kontaktpersoner som ikke har tatt i bruk Læretid.',
   'imports.invites.role': 'Rolle',

@@ -1,4 +1,11 @@
-import { importsApi, limits, type EndpointInput, type InviteeFilter, type InviteeSelection } from '@laeretid/domain';
+import {
+  importsApi,
+  limits,
+  type EndpointInput,
+  type HandoverMove,
+  type InviteeFilter,
+  type InviteeSelection,
+} from '@laeretid/domain';
 import { listSource, refreshScreen, saveFile, send, SLOW_CALL_MS, usePagedList, useRead } from '../api';
 import { pickDocument, uploadTo, type PickedFile } from '../files';
 
@@ -24,6 +31,10 @@ export async function runImport(file: PickedFile, query: ImportQuery, options: O
 }
 
 export const saveImportTemplate = () => saveFile(importsApi.template);
+
+export const useHandoverDates = () => useRead(importsApi.handoverDates);
+export const moveHandoverDate = (body: HandoverMove) =>
+  send(importsApi.moveHandoverDate, { body }, { timeout: SLOW_CALL_MS });
 
 export const useInvitees = (query: InviteeFilter) => usePagedList(listSource(importsApi.invitees, { query }));
 export const useInviteeCount = (query: InviteeFilter) => useRead(importsApi.countInvitees, { query });

@@ -1,0 +1,40 @@
+import {
+  edited,
+  handoverFields,
+  refuseField,
+  runningStatuses,
+  type HandoverDate,
+  type HandoverMove,
+} from '@laeretid/domain';
+import { contractsWithNames, toContract } from '../contracts/queries';
+import { saveContract } from '../contracts/store';
+import type { Reading, Writing } from '../core';
+import { isAnyOf } from '../database';
+
+const isRunning = isAnyOf('contracts.status', runningStatuses);
+
+export async function listHandoverDates({ see }: Reading): Promise<HandoverDate[]> {
+  const dates: HandoverDate[] = [];
+  for (const field of handoverFields) {
+    const groups = await see('contracts')
+      .select((eb) => [eb.ref(field).$notNull().as('date'), eb.fn.countAll<number>().as('contracts')])
+      .where(isRunning)
+      .where(field, 'is not', null)
+      .groupBy(field)
+      .orderBy(field, 'desc')
+      .execute();
+    dates.push(...groups.map((group) => ({ field, ...group })));
+  }
+  return dates;
+}
+
+/** The same edit as the contract form's, on each contract. */
+export async function moveHandoverDate(context: Writing, { field, from, to = null }: HandoverMove): Promise<number> {
+  if (to !== null && to >= from) refuseField('to', 'only_earlier');
+  const rows = await contractsWithNames(context).where(isRunning).where(`contracts.${field}`, '=', from).execute();
+  for (const before of rows.map(toContract)) {
+    const after = edited(before, { updatedAt: before.updatedAt, [field]: to });
+    await saveContract(context, before, after, { action: 'contract_edited' });
+  }
+  return rows.length;
+}
