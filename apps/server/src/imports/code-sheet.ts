@@ -37,7 +37,7 @@ export function codeSheet(
       steps,
       invite.code,
     ]);
-  const columns = [{ heading: say.who, share: 1.3 }, { heading: say.how, share: 1.1 }, { heading: say.code }];
+  const columns = [{ heading: say.who, share: 1.2 }, { heading: say.how }, { heading: say.code }];
   return pdfReply(`${say.title} ${today}`, {
     title: say.title,
     subtitle: say.lead,

@@ -115,10 +115,12 @@ export function monthsIn(text: string): number | null {
 export const trialEndAfter = (startDate: IsoDate, months: number): IsoDate =>
   months === 0 ? startDate : addDays(addMonths(startDate, months), -1);
 
-/** The digits of a phone or organisation number, without the spaces and decimals of a number format. */
-export const readDigitsCell = (text: string): string =>
-  text
-    .replace(/[.,]00?$/, (decimals, at: number) =>
-      /^\d{8,}$/.test(text.slice(0, at).replace(/[ ,]/g, '')) ? '' : decimals,
-    )
-    .replace(/ |,(?=\d{3}(,|$))/g, '');
+/** The digits of a phone or organisation number, without the separators and decimals of a number format. */
+export function readDigitsCell(text: string): string {
+  const bare = text.replace(/ /g, '');
+  // `9,87E+08` has lost digits for good, so only a full one is read.
+  const [, first = '', rest = '', exponent] = /^(\d)[.,](\d+)E\+?(\d+)$/i.exec(bare) ?? [];
+  if (rest.length === Number(exponent)) return first + rest;
+  const [, whole] = /^(\d{8,}|\d{1,3}(?:[.,]\d{3}){2,})(?:[.,]00?)?$/.exec(bare) ?? [];
+  return whole?.replace(/\D/g, '') ?? bare;
+}

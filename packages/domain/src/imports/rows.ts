@@ -153,7 +153,7 @@ export function readRows(layout: SheetLayout, today: IsoDate, chosenOrder?: Date
     const filled = importColumns.filter((column) => texts[column]);
     const spilled = cells.slice(layout.columns.length).map(cellText).find(Boolean);
     if (spilled) report('', { code: 'import_row_too_long' }, spilled);
-    else if (filled.length > 2) {
+    else if (filled.length > 2 && (texts.email || texts.companyName || texts.trade)) {
       const { values, problems } = readValues(texts, today, dateOrder === 'unknown' ? null : dateOrder);
       for (const [column, problem] of problems) report(headingOf(column), problem, texts[column]);
       read.rows.push({ line, whole: problems.size === 0, values } as ImportRow);

@@ -65,9 +65,10 @@ test('a share is a percentage, unless it is written as one', () => {
 
 test('months and digits are read as people write them', () => {
   expect(['6', '6 mnd', '1,5 år', 'Nei', 'ja', '1,5'].map(monthsIn)).toEqual([6, 6, 18, 0, null, null]);
-  expect(['987 008 644', '987008644.0', '987,008,644', '987 008 644,00'].map(readDigitsCell)).toEqual(
-    Array(4).fill('987008644'),
+  expect(['987 008 644', '987008644.0', '987,008,644', '9.87008644E+08', '987 008 644,00'].map(readDigitsCell)).toEqual(
+    Array(5).fill('987008644'),
   );
+  expect(readDigitsCell('9,87E+08')).toBe('9,87E+08');
 });
 
 test('no heading means two columns', () => {
