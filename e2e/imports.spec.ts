@@ -51,7 +51,7 @@ test('an office imports a messy workbook of 300 rows, corrects two, and invites 
   const download = page.waitForEvent('download');
   await page.getByRole('dialog').getByRole('button', { name: 'Make a sheet of codes' }).click();
   const sheet = await textOfPdf(await readFile(await (await download).path()));
-  expect(new Set(sheet.match(/\b\w{4}(-\w{4}){3}\b/g)).size).toBe(359);
+  expect(new Set(sheet.match(/[A-Z\d]{4}(-[A-Z\d]{4}){3}/g)).size).toBe(359);
   expect(sheet).toContain('Geir Haugen');
   await expect(page.getByText('All (0 of 1 chosen)')).toBeVisible();
 

@@ -49,7 +49,7 @@ test('the printed sheet gives each their own code, and sends no e-mail', async (
   const { admin, waiting } = await importedOffice();
   const apprentices = await waiting({ role: 'apprentice' });
   const text = await textOfPdf(await admin.call(importsApi.printInvites, { body: { role: 'apprentice' } }));
-  const codes = text.match(/\b\w{4}(-\w{4}){3}\b/g) ?? [];
+  const codes = text.match(/[A-Z\d]{4}(-[A-Z\d]{4}){3}/g) ?? [];
   const joined = await Promise.all(codes.map(join));
   expect(joined.map(({ person }) => person.id)).toEqual(apprentices.map(({ id }) => id));
   expect(await mail.mailTo(server, apprentices[0].email)).toEqual([]);
