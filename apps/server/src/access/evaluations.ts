@@ -28,6 +28,20 @@ export const evaluationVisibility = {
         .as('next_due_dates'),
     ),
 
+  /** Those never submitted, the first of which the self-assessment is for. Nothing here tells whether one is started. */
+  upcoming_evaluations: (db: Db, actor: Actor) =>
+    db.selectFrom(
+      onVisibleContracts(db, actor)
+        .leftJoin('evaluation_versions', 'evaluation_versions.evaluationId', 'evaluations.id')
+        .where('evaluation_versions.id', 'is', null)
+        .where(isAnyOf('evaluations.status', unsubmittedStatuses))
+        .select(['evaluations.id', 'evaluations.contractId', 'evaluations.dueDate'])
+        .as('upcoming_evaluations'),
+    ),
+
+  self_assessments: (db: Db, actor: Actor) =>
+    db.selectFrom('self_assessments').where('self_assessments.contractId', 'in', visibleContractIds(db, actor)),
+
   /** Every version here was once submitted, so the apprentice sees them too. */
   evaluation_versions: (db: Db, actor: Actor) =>
     db.selectFrom('evaluation_versions').where('evaluation_versions.contractId', 'in', visibleContractIds(db, actor)),

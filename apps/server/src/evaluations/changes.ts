@@ -15,6 +15,7 @@ import { newId, type Writing } from '../core';
 import { recordHistory } from '../history/record';
 import { notifyOfEvaluations } from './notices';
 import { getEvaluation } from './queries';
+import { attachSelfAssessment } from './self-assessments';
 import type { EvaluationRow } from './tables';
 
 async function getWritable(context: Writing, id: string): Promise<Evaluation> {
@@ -23,7 +24,11 @@ async function getWritable(context: Writing, id: string): Promise<Evaluation> {
   return evaluation;
 }
 
-async function store(context: Writing, evaluation: Evaluation, changes: Partial<EvaluationRow>): Promise<Evaluation> {
+export async function storeEvaluation(
+  context: Writing,
+  evaluation: Evaluation,
+  changes: Partial<EvaluationRow>,
+): Promise<Evaluation> {
   await context.db
     .updateTable('evaluations')
     .set({ ...changes, updatedAt: nextUpdatedAt(evaluation, context.now) })
@@ -53,7 +58,7 @@ export async function saveDraft(
 ): Promise<Evaluation> {
   const evaluation = await getWritable(context, id);
   assertFresh(evaluation, draft.updatedAt);
-  return store(context, evaluation, {
+  return storeEvaluation(context, evaluation, {
     status: statusAfterSave(evaluation.status),
     savedAt: context.now,
     ratings: draft.ratings && JSON.stringify(draft.ratings),
@@ -71,8 +76,9 @@ export async function submitEvaluation(
   const evaluation = await getWritable(context, id);
   assertFresh(evaluation, updatedAt);
   const status = statusAfterSubmit(evaluation);
+  await attachSelfAssessment(context, evaluation);
   await announce(context, 'evaluation_submitted', evaluation);
-  return store(context, evaluation, { status, submittedBy: context.actor.id, submittedAt: context.now });
+  return storeEvaluation(context, evaluation, { status, submittedBy: context.actor.id, submittedAt: context.now });
 }
 
 /** Allowed on an ended contract too, because the last evaluation falls on the last day. */
@@ -85,7 +91,7 @@ export async function acknowledgeEvaluation(
   if (updatedAt) assertFresh(evaluation, updatedAt);
   const status = statusAfterAcknowledge(evaluation.status);
   await announce(context, 'evaluation_acknowledged', evaluation);
-  return store(context, evaluation, { status, apprenticeComment: comment, acknowledgedAt: context.now });
+  return storeEvaluation(context, evaluation, { status, apprenticeComment: comment, acknowledgedAt: context.now });
 }
 
 export async function reopenEvaluation(
@@ -103,6 +109,9 @@ export async function reopenEvaluation(
       id: newId(),
       evaluationId: id,
       contractId,
+      periodNo: evaluation.periodNo,
+      extra: evaluation.extra ? 1 : 0,
+      dueDate: evaluation.dueDate,
       ratings: JSON.stringify(ratings),
       comments: JSON.stringify(comments),
       summary,
@@ -115,7 +124,7 @@ export async function reopenEvaluation(
     })
     .execute();
   await announce(context, 'evaluation_reopened', evaluation, reason);
-  return store(context, evaluation, {
+  return storeEvaluation(context, evaluation, {
     status,
     submittedBy: null,
     submittedAt: null,

@@ -2,6 +2,8 @@ import {
   addDays,
   dueSoonDays,
   onTimeStatuses,
+  runningStatuses,
+  unsubmittedStatuses,
   type AreaComments,
   type Evaluation,
   type EvaluationFilter,
@@ -23,7 +25,8 @@ export function filteredEvaluations(
   if (companyId) evaluations = evaluations.where('contracts.companyId', '=', companyId);
   if (status) evaluations = evaluations.where('evaluations.status', '=', status);
   if (mine) evaluations = evaluations.where('contracts.responsibleId', '=', actor.id);
-  if (due) evaluations = evaluations.where('contracts.status', '=', 'active');
+  if (due) evaluations = evaluations.where(isAnyOf('contracts.status', due === 'open' ? runningStatuses : ['active']));
+  if (due === 'open') evaluations = evaluations.where(isAnyOf('evaluations.status', unsubmittedStatuses));
   if (due === 'overdue') evaluations = evaluations.where('evaluations.status', '=', 'overdue');
   if (due === 'soon') {
     evaluations = evaluations
@@ -59,17 +62,24 @@ const evaluationsWithNames = (context: Reading, filter: EvaluationFilter) =>
       'submittedAt',
       'apprenticeComment',
       'acknowledgedAt',
+      'savedAt',
       'evaluations.updatedAt',
     ]);
 
-function toEvaluation(row: InferResult<ReturnType<typeof evaluationsWithNames>>[number]): Evaluation {
-  return {
-    ...row,
-    extra: row.extra === 1,
-    ratings: JSON.parse(row.ratings) as Ratings,
-    comments: JSON.parse(row.comments) as AreaComments,
-  };
-}
+export const withParsedAreas = <Row extends { ratings: string; comments: string }>({
+  ratings,
+  comments,
+  ...row
+}: Row) => ({
+  ...row,
+  ratings: JSON.parse(ratings) as Ratings,
+  comments: JSON.parse(comments) as AreaComments,
+});
+
+const toEvaluation = (row: InferResult<ReturnType<typeof evaluationsWithNames>>[number]): Evaluation => ({
+  ...withParsedAreas(row),
+  extra: row.extra === 1,
+});
 
 export async function getEvaluation(context: Reading, id: string): Promise<Evaluation> {
   return toEvaluation(
@@ -84,4 +94,9 @@ export function listEvaluations(context: Reading, query: EvaluationFilter & Page
     query,
     toEvaluation,
   );
+}
+
+export async function evaluationsOn(context: Reading, contractId: string): Promise<Evaluation[]> {
+  const rows = evaluationsWithNames(context, { contractId }).orderBy('evaluations.dueDate').orderBy('evaluations.id');
+  return (await rows.execute()).map(toEvaluation);
 }

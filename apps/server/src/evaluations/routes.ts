@@ -1,7 +1,10 @@
 import { evaluationsApi } from '@laeretid/domain';
 import { reads, writes, type Route } from '../core';
 import { acknowledgeEvaluation, reopenEvaluation, saveDraft, submitEvaluation } from './changes';
+import { addExtraEvaluation, moveDueDate, removeExtraEvaluation } from './dates';
+import { getContractEvaluations } from './overview';
 import { getEvaluation, listEvaluations } from './queries';
+import { saveSelfAssessment } from './self-assessments';
 
 export const evaluationRoutes: Route[] = [
   reads(evaluationsApi.list, (context, { query }) => listEvaluations(context, query)),
@@ -10,4 +13,9 @@ export const evaluationRoutes: Route[] = [
   writes(evaluationsApi.submit, (context, { id, body }) => submitEvaluation(context, id, body)),
   writes(evaluationsApi.acknowledge, (context, { id, body }) => acknowledgeEvaluation(context, id, body)),
   writes(evaluationsApi.reopen, (context, { id, body }) => reopenEvaluation(context, id, body)),
+  writes(evaluationsApi.move, (context, { id, body }) => moveDueDate(context, id, body.dueDate)),
+  writes(evaluationsApi.addExtra, (context, { body }) => addExtraEvaluation(context, body)),
+  writes(evaluationsApi.removeExtra, (context, { id }) => removeExtraEvaluation(context, id)),
+  reads(evaluationsApi.ofContract, (context, { id }) => getContractEvaluations(context, id)),
+  writes(evaluationsApi.saveSelfAssessment, (context, { id, body }) => saveSelfAssessment(context, id, body)),
 ];

@@ -45,6 +45,14 @@ export async function hasStartedEvaluations(change: Change, contractId: string):
   return (await loadSchedules(change, [contractId])).some(({ started }) => started);
 }
 
+/** Only notices can point at an unstarted evaluation. */
+export async function removeUnstarted({ db }: Change, evaluationIds: string[]): Promise<void> {
+  await inBatches(evaluationIds, async (ids) => {
+    await db.deleteFrom('notices').where('recordId', 'in', ids).execute();
+    return db.deleteFrom('evaluations').where('id', 'in', ids).execute();
+  });
+}
+
 /** Brings the stored evaluations of these contracts in line with their terms. */
 export async function syncEvaluations(change: Change, contracts: readonly Contract[]): Promise<void> {
   const { db, now, today } = change;
@@ -60,12 +68,9 @@ export async function syncEvaluations(change: Change, contracts: readonly Contra
     ...planSchedule(contract, stored.get(contract.id) ?? []),
   }));
 
-  await inBatches(
+  await removeUnstarted(
+    change,
     plans.flatMap(({ remove }) => remove.map(({ id }) => id)),
-    async (ids) => {
-      await db.deleteFrom('notices').where('recordId', 'in', ids).execute();
-      return db.deleteFrom('evaluations').where('id', 'in', ids).execute();
-    },
   );
   for (const { evaluation, dueDate } of plans.flatMap(({ move }) => move)) {
     await db

@@ -31,12 +31,27 @@ export interface EvaluationVersionRow extends Assessment {
   id: string;
   evaluationId: string;
   contractId: string;
+  periodNo: number;
+  extra: Bit;
+  dueDate: string;
   reopenedAt: string;
+}
+
+/**
+ * What the apprentice wrote. It belongs to the contract until the next evaluation is submitted and takes it, so a
+ * change of schedule cannot lose it, and writing it does not touch the company's draft.
+ */
+export interface SelfAssessmentRow extends Pick<Assessment, 'ratings' | 'comments'> {
+  id: string;
+  contractId: string;
+  evaluationId: string | null;
+  updatedAt: string;
 }
 
 export interface EvaluationTables {
   evaluations: EvaluationRow;
   evaluation_versions: EvaluationVersionRow;
+  self_assessments: SelfAssessmentRow;
 }
 
 export const evaluationMigrations: Migrations = {
@@ -65,6 +80,7 @@ export const evaluationMigrations: Migrations = {
     create index evaluations_by_contract on evaluations ("contractId", "dueDate", id);
     create index evaluations_by_date on evaluations ("officeId", "dueDate", id);
     create index evaluations_by_status on evaluations ("officeId", status, "dueDate", id, "contractId");
+    create index evaluations_open on evaluations ("officeId", "dueDate", id) where status in ('scheduled', 'draft', 'overdue');
 
     create table evaluation_versions (
       id plaintext primary key,
@@ -73,6 +89,9 @@ export const evaluationMigrations: Migrations = {
       "submittedBy" plaintext references persons (id),
       "submittedAt" plaintext,
       "acknowledgedAt" plaintext,
+      "periodNo" integer not null,
+      extra integer not null,
+      "dueDate" plaintext not null,
       "reopenedAt" plaintext not null,
       ratings plaintext not null,
       comments plaintext not null,
@@ -82,5 +101,17 @@ export const evaluationMigrations: Migrations = {
     );
     create index evaluation_versions_by_evaluation on evaluation_versions ("evaluationId");
     create index evaluation_versions_by_contract on evaluation_versions ("contractId");
+
+    create table self_assessments (
+      id plaintext primary key,
+      "contractId" plaintext not null references contracts (id),
+      "evaluationId" plaintext references evaluations (id),
+      "updatedAt" plaintext not null,
+      ratings plaintext not null,
+      comments plaintext not null
+    );
+    create unique index self_assessments_one_an_evaluation on self_assessments ("evaluationId");
+    create unique index self_assessments_one_open on self_assessments ("contractId") where "evaluationId" is null;
+    create index self_assessments_by_contract on self_assessments ("contractId");
   `,
 };

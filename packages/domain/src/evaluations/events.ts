@@ -6,6 +6,9 @@ export const evaluationHistoryActions = {
   evaluation_submitted: { en: 'Evaluation submitted', nb: 'Halvårsvurdering levert' },
   evaluation_acknowledged: { en: 'Evaluation acknowledged', nb: 'Halvårsvurdering bekreftet' },
   evaluation_reopened: { en: 'Evaluation reopened', nb: 'Halvårsvurdering gjenåpnet' },
+  evaluation_moved: { en: 'Evaluation’s due date moved', nb: 'Frist for halvårsvurdering flyttet' },
+  evaluation_added: { en: 'Extra evaluation added', nb: 'Ekstra vurdering lagt til' },
+  evaluation_removed: { en: 'Extra evaluation removed', nb: 'Ekstra vurdering fjernet' },
 } as const satisfies Record<string, Phrase>;
 
 export const evaluationHistoryFields = {

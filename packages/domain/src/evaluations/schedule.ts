@@ -2,6 +2,7 @@ import { hasEnded, isRunning } from '../contracts/status';
 import type { Contract } from '../contracts/schemas';
 import { daysAway } from '../contracts/terms';
 import { addDays, addMonths, type IsoDate } from '../dates';
+import { refuseField } from '../problems';
 
 const MONTHS_PER_PERIOD = 6;
 
@@ -36,6 +37,21 @@ export function duePeriods({
     if (dueDate > endDate) return periods;
     periods.push({ periodNo, dueDate });
   }
+}
+
+/** The half-year in which a day lies. The days after the last due date make up one more. */
+export const periodOn = (terms: Parameters<typeof duePeriods>[0], day: IsoDate): number =>
+  duePeriods(terms).filter(({ dueDate }) => dueDate < day).length + 1;
+
+/** A date that an administrator chooses lies within the contract, and is no other evaluation's. */
+export function assertChoosableDueDate(
+  { startDate, endDate }: Pick<ScheduleTerms, 'startDate' | 'endDate'>,
+  others: readonly { dueDate: IsoDate }[],
+  dueDate: IsoDate,
+): void {
+  if (dueDate < startDate) refuseField('dueDate', 'before_contract_start', { date: startDate });
+  if (dueDate > endDate) refuseField('dueDate', 'after_contract_end', { date: endDate });
+  if (others.some((other) => other.dueDate === dueDate)) refuseField('dueDate', 'evaluation_date_taken');
 }
 
 export interface SchedulePlan<T> {
