@@ -84,3 +84,19 @@ test('a note is found across the office, corrected and withdrawn, and keeps its 
   await page.getByRole('button', { name: 'Earlier versions' }).click();
   await expect(page.getByRole('dialog')).toContainText(/takstoler.*stillas/);
 });
+
+test('a note written without signal waits in the log and arrives once', async ({ office, openAs }) => {
+  const { contact, apprentice } = await office.addApprenticeship(terms);
+  const page = await openAs(contact, `/apprentices/${apprentice.id}/follow-up`, { width: 390 });
+  await page.getByRole('button', { name: 'New note' }).click();
+  await page.context().setOffline(true);
+  await page.getByLabel('Text', { exact: true }).fill('Skrevet i kjelleren.');
+  await page.getByRole('button', { name: 'Save note' }).click();
+  await expect(page.getByRole('button', { name: 'New note' })).toBeVisible();
+  await expect(page.getByText('Skrevet i kjelleren.')).toBeVisible();
+  expect(await textsFor(contact)).toEqual([]);
+
+  await page.context().setOffline(false);
+  await expect(page.getByRole('article')).toContainText('Skrevet i kjelleren.');
+  expect(await textsFor(contact)).toEqual(['Skrevet i kjelleren.']);
+});

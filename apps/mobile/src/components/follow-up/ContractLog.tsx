@@ -1,10 +1,12 @@
 import { hasEnded, type Contract } from '@laeretid/domain';
 import { useState } from 'react';
+import { WaitingPanel } from '@/components/offline';
 import { ActionButton, Blank, ButtonGroup, Callout, PagedRows, Pile, SelectBox } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
 import { saveLogPdf, useFollowUpPeople, useNotes } from '@/services/follow-up';
-import { NewNote } from './NewNote';
+import { keptText } from '@/services/offline';
+import { NewNote, newNoteKey } from './NewNote';
 import { NoteCard } from './NoteCard';
 import { NoteFilters, useNoteFilter } from './NoteFilters';
 
@@ -14,7 +16,7 @@ function Log({ contract }: { contract: Contract }) {
   const { filter, filtered } = useNoteFilter();
   const notes = useNotes({ ...filter, contractId: contract.id });
   const people = useFollowUpPeople(contract.id).data?.items ?? [];
-  const [writing, setWriting] = useState(false);
+  const [writing, setWriting] = useState(() => keptText(newNoteKey(contract.id)) !== undefined);
   const closed = hasEnded(contract.status) || contract.apprenticeDeleted;
   const shown = notes.data ?? [];
   // Someone who has left is still the author of their notes.
@@ -47,6 +49,7 @@ function Log({ contract }: { contract: Contract }) {
           )}
         </ButtonGroup>
       )}
+      <WaitingPanel contractId={contract.id} />
       <NoteFilters
         authorBox={(box) => <SelectBox {...box} options={[...authors].map(([value, label]) => ({ value, label }))} />}
       />

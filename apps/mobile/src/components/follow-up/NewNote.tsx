@@ -1,15 +1,19 @@
 import { sharingOf, todayInOslo, type Contract, type Note } from '@laeretid/domain';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { AttachmentField } from '@/components/files';
+import { HeldAttachmentBox } from '@/components/files';
 import { FormActions, useSchemaForm } from '@/components/form';
-import { ActionButton, confirmDiscard, Panel, Txt } from '@/components/ui';
+import { useKeptForm } from '@/components/offline';
+import { ActionButton, Callout, confirmDiscard, Panel, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
 import { toast } from '@/services/device';
-import { createNote, useFollowUpPeople } from '@/services/follow-up';
+import type { PickedFile } from '@/services/files';
+import { useFollowUpPeople } from '@/services/follow-up';
+import { forgetText, queueNote } from '@/services/offline';
 import { NoteFields } from './NoteFields';
 import { blankStep, noteFormSchema } from './noteForm';
+
+export const newNoteKey = (contractId: string) => `note:${contractId}`;
 
 type Props = { contract: Contract; earlierNotes: readonly Note[]; onClose: () => void };
 
@@ -17,7 +21,12 @@ export function NewNote({ contract, earlierNotes, onClose }: Props) {
   const { t } = useWords();
   const me = useMe();
   const people = useFollowUpPeople(contract.id).data?.items ?? [];
-  const [id] = useState(randomUUID);
+  const [file, setFile] = useState<PickedFile | null>(null);
+  const key = newNoteKey(contract.id);
+  const close = () => {
+    forgetText(key);
+    onClose();
+  };
 
   const form = useSchemaForm({
     schema: noteFormSchema(me.role, people),
@@ -31,17 +40,19 @@ export function NewNote({ contract, earlierNotes, onClose }: Props) {
       hasStep: false,
       nextStep: blankStep(me.id),
     },
-    save: (body) => createNote({ ...body, id }),
-    onSaved: () => {
-      toast.done(t('common.saved'));
-      onClose();
+    // Typed text is kept on the device, so only a picked file would be lost by leaving.
+    guarded: file !== null,
+    save: (body) => queueNote({ body, file, apprenticeId: contract.apprenticeId, label: contract.apprenticeName }),
+    onSaved: ({ sent }) => {
+      toast.done(t(sent ? 'common.saved' : 'offline.savedOnDevice'));
+      close();
     },
   });
+  const { restored } = useKeptForm(form, key);
 
   const cancel = async () => {
-    if (form.isDirty && !(await confirmDiscard())) return;
-    form.reset();
-    onClose();
+    if ((form.isDirty || file) && !(await confirmDiscard())) return;
+    close();
   };
   const closing = earlierNotes.flatMap(({ id, nextStep }) =>
     nextStep?.status === 'open' && nextStep.responsibleId === me.id ? [{ id, text: nextStep.text }] : [],
@@ -49,10 +60,11 @@ export function NewNote({ contract, earlierNotes, onClose }: Props) {
 
   return (
     <Panel title={t(me.role === 'apprentice' ? 'followUp.newComment' : 'followUp.newNote')}>
+      {restored && <Callout message={t('followUp.restored')} />}
       <NoteFields
         form={form}
         people={people}
-        attachment={<AttachmentField form={form} name="attachmentUrl" label={t('followUp.attachment')} />}
+        attachment={<HeldAttachmentBox label={t('followUp.attachment')} value={file} onChange={setFile} />}
       />
       {closing.map(({ id, text }) => (
         <Txt key={id} variant="supporting">

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { AttachmentField } from '@/components/files';
 import { Bound, FormFailure, useSchemaForm } from '@/components/form';
+import { useKeptForm } from '@/components/offline';
 import { ActionButton, Pile, Txt } from '@/components/ui';
 import { inputStyles } from '@/components/ui/inputs/Labelled';
 import { useWords } from '@/i18n';
@@ -23,6 +24,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
   const form = useSchemaForm({
     schema: messageInput,
     defaults: blank,
+    guarded: false,
     save: (message: MessageInput): Promise<Message> => sendMessage({ ...message, id: attemptId() }),
     onSaved: (sent): void => {
       const typed = form.getValues('body') ?? '';
@@ -34,6 +36,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
     },
   });
   const attemptId = useAttemptId(form.control);
+  useKeptForm(form, `message:${threadId}`);
   const imageUrl = useWatch({ control: form.control, name: 'imageUrl' });
 
   return (

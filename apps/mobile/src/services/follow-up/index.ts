@@ -1,11 +1,4 @@
-import {
-  followUpApi,
-  type Contract,
-  type NoteEdit,
-  type NoteFilter,
-  type NoteInput,
-  type StandingFilter,
-} from '@laeretid/domain';
+import { followUpApi, type Contract, type NoteEdit, type NoteFilter, type StandingFilter } from '@laeretid/domain';
 import { listAhead, listSource, readAhead, saveFile, send, usePagedList, useRead } from '../api';
 
 const notes = (query: NoteFilter) => listSource(followUpApi.list, { query });
@@ -22,8 +15,6 @@ export const useFollowUpPeople = (contractId: string) => useRead(followUpApi.peo
 export const useOwnNextSteps = () => usePagedList(listSource(followUpApi.nextSteps, { query: { limit: 10 } }));
 
 export const useStandings = (query: StandingFilter) => usePagedList(listSource(followUpApi.standings, { query }));
-
-export const createNote = (body: NoteInput) => send(followUpApi.create, { body });
 
 export const correctNote = (id: string, body: NoteEdit) => send(followUpApi.update, { id, body });
 
