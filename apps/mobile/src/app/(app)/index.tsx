@@ -1,7 +1,9 @@
 import { formatDate, todayInOslo } from '@laeretid/domain';
+import { NextStepsPanel } from '@/components/follow-up/NextStepsPanel';
 import { ApprenticeOverview } from '@/components/home/ApprenticeOverview';
 import { CompanyOverview } from '@/components/home/CompanyOverview';
 import { OfficeOverview } from '@/components/home/OfficeOverview';
+import { WaitingPanel } from '@/components/offline/WaitingPanel';
 import { ActionButton, PageFrame, QueryGate } from '@/components/ui';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
@@ -30,9 +32,11 @@ export default function HomeScreen() {
         )
       }
     >
+      <WaitingPanel />
       <QueryGate query={home}>
         {(loaded) => (loaded.view === 'office' ? <OfficeOverview home={loaded} /> : <OwnOverview {...loaded} />)}
       </QueryGate>
+      <NextStepsPanel />
     </PageFrame>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { DetailsPanel } from '@/components/accounts/DetailsPanel';
 import { LanguagePills } from '@/components/accounts/LanguagePills';
 import { PasswordDialog } from '@/components/accounts/PasswordDialog';
+import { MyDataPanel } from '@/components/deletion/MyDataPanel';
 import { NoticeSettingsPanel } from '@/components/notices/NoticeSettingsPanel';
 import { ActionButton, ButtonGroup, PageFrame, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
@@ -29,6 +30,7 @@ export default function ProfileScreen() {
         />
         <ActionButton variant="outlined" icon="signOut" label={t('accounts.signOut')} onPress={signOut} />
       </ButtonGroup>
+      <MyDataPanel />
       {changingPassword && <PasswordDialog onClose={() => setChangingPassword(false)} />}
     </PageFrame>
   );

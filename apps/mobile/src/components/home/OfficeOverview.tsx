@@ -80,7 +80,7 @@ function EmptyOffice({ hasCompanies }: { hasCompanies: boolean }) {
       />
       <RowGroup bare>
         <ListRow icon="upload" title={t('home.import')} subtitle={t('home.import.help')} href="/import" />
-        <ListRow icon="grant" title={t('home.rates')} subtitle={t('home.rates.help')} href="/grants" />
+        <ListRow icon="grant" title={t('home.rates')} subtitle={t('home.rates.help')} href="/grants/rates" />
         <ListRow icon="invite" title={t('home.colleagues')} subtitle={t('home.colleagues.help')} href="/people" />
       </RowGroup>
       {adding && (

@@ -1,5 +1,6 @@
 import { formatDate, type Person } from '@laeretid/domain';
 import { useState } from 'react';
+import { PersonDataPanel } from '@/components/deletion/PersonDataPanel';
 import { HistoryList } from '@/components/history/HistoryList';
 import { ActionButton, Facts, PageSection, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
@@ -35,6 +36,7 @@ export function PersonPanels({ person }: { person: Person }) {
       {isAdmin && (
         <>
           <AccessPanel person={person} />
+          <PersonDataPanel person={person} />
           <PageSection title={t('history.title')}>
             <HistoryList personId={person.id} />
           </PageSection>

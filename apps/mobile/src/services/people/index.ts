@@ -1,5 +1,5 @@
-import { contractsApi, peopleApi, type EndpointInput } from '@laeretid/domain';
-import { listSource, send, usePagedList, useRead } from '../api';
+import { contractsApi, peopleApi, type Contract, type EndpointInput } from '@laeretid/domain';
+import { listSource, readAhead, send, usePagedList, useRead } from '../api';
 
 type PeopleFilter = EndpointInput<typeof peopleApi.list>['query'];
 type BodyOf<Name extends 'create' | 'update'> = EndpointInput<(typeof peopleApi)[Name]>['body'];
@@ -15,8 +15,16 @@ export const searchAdministrators = (q?: string) => searchPeople({ role: 'admin'
 
 export const usePeople = (filter: PeopleFilter) => usePagedList(searchPeople(filter));
 
-export const useContractsOf = (apprenticeId: string) =>
-  useRead(contractsApi.list, { query: { apprenticeId, limit: 500 } });
+const contractsOf = (apprenticeId: string) => ({ query: { apprenticeId, limit: 500 } });
+
+export const useContractsOf = (apprenticeId: string) => useRead(contractsApi.list, contractsOf(apprenticeId));
+
+/** What the frame of an apprentice's page reads. */
+export const fetchAhead = ({ apprenticeId }: Contract) =>
+  Promise.all([
+    readAhead(peopleApi.get, { id: apprenticeId }),
+    readAhead(contractsApi.list, contractsOf(apprenticeId)),
+  ]);
 
 export const invitePerson = (body: BodyOf<'create'>) => send(peopleApi.create, { body });
 
