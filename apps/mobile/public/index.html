@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#FFF3D8" />
     <meta name="referrer" content="no-referrer" />
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>%WEB_TITLE%</title>
   </head>
   <body>

@@ -17,6 +17,10 @@ export default function RootLayout() {
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
+  useEffect(() => {
+    // Without the worker the app still runs; it only needs a connection to open.
+    if (Platform.OS === 'web' && !__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+  }, []);
 
   return (
     <QueryClientProvider client={queryClient}>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { SignedInShell } from '@/components/shell';
 import { useMe, useSession } from '@/services/api';
 import { useOwnDevice } from '@/services/offline';
+import { useFetchingAhead } from '@/services/offline/fetchingAhead';
 
 /** Every route in this group needs a sign-in, and is returned to after one. */
 export default function GuardedLayout() {
@@ -12,6 +13,7 @@ export default function GuardedLayout() {
 
 function SignedIn() {
   const ready = useOwnDevice(useMe().id);
+  useFetchingAhead();
   return ready ? <SignedInShell /> : null;
 }
 

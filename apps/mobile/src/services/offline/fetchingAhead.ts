@@ -1,0 +1,26 @@
+import { homeApi, type Contract } from '@laeretid/domain';
+import { useEffect } from 'react';
+import { readAhead, useIsOnline, useMe } from '../api';
+import { fetchAhead as followUp } from '../follow-up';
+
+const features: ((contract: Contract) => Promise<unknown>)[] = [followUp];
+
+async function fetchOwnPages() {
+  const home = await readAhead(homeApi.get);
+  if (home.view !== 'own') return;
+  for (const contract of home.contracts) await Promise.allSettled(features.map((fetchAhead) => fetchAhead(contract)));
+}
+
+/** Fetches a contact's or an apprentice's pages while there is signal, so that one never opened is there without it. */
+export function useFetchingAhead() {
+  const online = useIsOnline();
+  const { role } = useMe();
+  useEffect(() => {
+    if (!online || role === 'admin') return;
+    // A page that could not be fetched says so itself when it is opened.
+    const run = () => void fetchOwnPages().catch(() => {});
+    run();
+    const timer = setInterval(run, 15 * 60_000);
+    return () => clearInterval(timer);
+  }, [online, role]);
+}
