@@ -20,11 +20,11 @@ export function AttachmentView({ url, label }: { url: string; label?: string }) 
   const spoken = t('files.open', { name: label ?? name });
 
   if (file?.image) {
-    const picture = { source: file.image, cachePolicy: 'memory', recyclingKey: url } as const;
+    const picture = { source: file.image, cachePolicy: 'memory', recyclingKey: url, accessibilityLabel: name } as const;
     return (
       <>
         <Touch aria-label={spoken} style={styles.frame} onPress={() => setOpen(true)}>
-          <Image {...picture} alt={name} contentFit="cover" style={styles.thumbnail} />
+          <Image {...picture} contentFit="cover" style={styles.thumbnail} />
         </Touch>
         {open && (
           <Dialog
@@ -39,7 +39,7 @@ export function AttachmentView({ url, label }: { url: string; label?: string }) 
               />
             }
           >
-            <Image {...picture} alt={name} contentFit="contain" style={{ height: height * 0.6 }} />
+            <Image {...picture} contentFit="contain" style={{ height: height * 0.6 }} />
           </Dialog>
         )}
       </>
