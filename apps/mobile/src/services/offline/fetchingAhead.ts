@@ -2,8 +2,10 @@ import { homeApi, type Contract } from '@laeretid/domain';
 import { useEffect } from 'react';
 import { readAhead, useIsOnline, useMe } from '../api';
 import { fetchAhead as followUp } from '../follow-up';
+import { fetchAhead as contracts } from '../contracts';
+import { fetchAhead as people } from '../people';
 
-const features: ((contract: Contract) => Promise<unknown>)[] = [followUp];
+const features: ((contract: Contract) => Promise<unknown>)[] = [people, contracts, followUp];
 
 async function fetchOwnPages() {
   const home = await readAhead(homeApi.get);
