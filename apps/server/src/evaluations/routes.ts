@@ -1,8 +1,9 @@
 import { evaluationsApi } from '@laeretid/domain';
-import { reads, writes, type Route } from '../core';
+import { offThread, reads, writes, type Route } from '../core';
 import { acknowledgeEvaluation, reopenEvaluation, saveDraft, submitEvaluation } from './changes';
 import { addExtraEvaluation, moveDueDate, removeExtraEvaluation } from './dates';
 import { getContractEvaluations } from './overview';
+import { apprenticePdf, evaluationPdf } from './pdf';
 import { getEvaluation, listEvaluations } from './queries';
 import { saveSelfAssessment } from './self-assessments';
 
@@ -18,4 +19,6 @@ export const evaluationRoutes: Route[] = [
   writes(evaluationsApi.removeExtra, (context, { id }) => removeExtraEvaluation(context, id)),
   reads(evaluationsApi.ofContract, (context, { id }) => getContractEvaluations(context, id)),
   writes(evaluationsApi.saveSelfAssessment, (context, { id, body }) => saveSelfAssessment(context, id, body)),
+  offThread(reads(evaluationsApi.pdf, (context, { id }) => evaluationPdf(context, id))),
+  offThread(reads(evaluationsApi.apprenticePdf, (context, { id }) => apprenticePdf(context, id))),
 ];

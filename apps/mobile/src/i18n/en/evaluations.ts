@@ -1,3 +1,28 @@
 import type { Catalogue } from '../catalogue';
 
-export const evaluations = {} satisfies Catalogue<'evaluations'>;
+export const evaluations = {
+  'evaluations.none': 'No evaluations to show',
+  'evaluations.due': 'Due {date}',
+  'evaluations.show': 'Show',
+  'evaluations.open': 'Not submitted',
+  'evaluations.soon': 'Due in 30 days',
+  'evaluations.overdue': 'Overdue',
+  'evaluations.comment': 'Comment on {area}',
+  'evaluations.summary': 'Summary',
+  'evaluations.goals': 'Agreed goals',
+  'evaluations.previous': 'Last time: {value}',
+  'evaluations.saveDraft': 'Save draft',
+  'evaluations.submit': 'Submit',
+  'evaluations.submitted': 'Submitted',
+  'evaluations.acknowledge': 'Acknowledge',
+  'evaluations.acknowledged': 'Acknowledged',
+  'evaluations.meaning': 'Acknowledging means that you have read this.',
+  'evaluations.apprenticeComment': 'The apprentice’s comment',
+  'evaluations.reopen': 'Reopen',
+  'evaluations.reopenMessage': 'It becomes a draft again, and needs a new acknowledgement. This version is kept.',
+  'evaluations.version': 'Earlier version, reopened {time}',
+  'evaluations.pdf': 'Download PDF',
+  'evaluations.mine': 'Mine',
+  'evaluations.theirs': 'The saved one',
+  'evaluations.useChoices': 'Continue with these',
+} satisfies Catalogue<'evaluations'>;

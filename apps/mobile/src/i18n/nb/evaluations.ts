@@ -1,3 +1,28 @@
 import type { evaluations as english } from '../en/evaluations';
 
-export const evaluations: typeof english = {};
+export const evaluations: typeof english = {
+  'evaluations.none': 'Ingen halvårsvurderinger å vise',
+  'evaluations.due': 'Frist {date}',
+  'evaluations.show': 'Vis',
+  'evaluations.open': 'Ikke levert',
+  'evaluations.soon': 'Frist innen 30 dager',
+  'evaluations.overdue': 'Over frist',
+  'evaluations.comment': 'Kommentar til {area}',
+  'evaluations.summary': 'Oppsummering',
+  'evaluations.goals': 'Avtalte mål',
+  'evaluations.previous': 'Forrige gang: {value}',
+  'evaluations.saveDraft': 'Lagre utkast',
+  'evaluations.submit': 'Lever',
+  'evaluations.submitted': 'Levert',
+  'evaluations.acknowledge': 'Bekreft',
+  'evaluations.acknowledged': 'Bekreftet',
+  'evaluations.meaning': 'Når du bekrefter, sier du at du har lest dette.',
+  'evaluations.apprenticeComment': 'Lærlingens kommentar',
+  'evaluations.reopen': 'Gjenåpne',
+  'evaluations.reopenMessage': 'Den blir et utkast igjen og må bekreftes på nytt. Denne versjonen blir tatt vare på.',
+  'evaluations.version': 'Tidligere versjon, gjenåpnet {time}',
+  'evaluations.pdf': 'Last ned PDF',
+  'evaluations.mine': 'Min',
+  'evaluations.theirs': 'Den lagrede',
+  'evaluations.useChoices': 'Fortsett med disse',
+};
