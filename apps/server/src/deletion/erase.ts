@@ -140,6 +140,7 @@ const purgedAs: Record<string, DataKind> = {
   contracts: 'contracts',
   evaluations: 'evaluation_dates',
   grantPeriods: 'grants',
+  self_assessments: 'self_assessments',
   notes: 'notes',
   note_versions: 'note_versions',
 };

@@ -1,18 +1,8 @@
-import {
-  fileIdOf,
-  fileUrlOf,
-  refuse,
-  type AreaComments,
-  type Ratings,
-  type NoticeKind,
-  type Page,
-  type PageQuery,
-  type Person,
-} from '@laeretid/domain';
+import { fileIdOf, fileUrlOf, refuse, type NoticeKind, type Page, type PageQuery, type Person } from '@laeretid/domain';
 import { listContracts } from '../contracts/queries';
 import type { Reading } from '../core';
 import { inBatches } from '../database';
-import { listEvaluations } from '../evaluations/queries';
+import { listEvaluations, withParsedAreas } from '../evaluations/queries';
 import { listNotes, listVersions } from '../follow-up/queries';
 import { getPerson } from '../people/queries';
 import { listRequests } from './queries';
@@ -42,11 +32,13 @@ async function evaluationsOf(own: Reading) {
   const versions = role === 'admin' ? [] : await own.see('evaluation_versions').selectAll().orderBy('id').execute();
   return {
     evaluations: evaluations.filter(isTheirs),
-    earlierEvaluations: versions.filter(isTheirs).map((version) => ({
-      ...version,
-      ratings: JSON.parse(version.ratings) as Ratings,
-      comments: JSON.parse(version.comments) as AreaComments,
-    })),
+    earlierEvaluations: versions.filter(isTheirs).map(withParsedAreas),
+    selfAssessments:
+      role === 'apprentice'
+        ? (await own.see('self_assessments').select(['ratings', 'comments', 'updatedAt']).orderBy('id').execute()).map(
+            withParsedAreas,
+          )
+        : [],
   };
 }
 

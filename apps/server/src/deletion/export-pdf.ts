@@ -139,6 +139,10 @@ export function exportBlocks(data: PersonData, files: readonly ExportedFile[], l
       replaced(version.reopenedAt),
       evaluationFacts(version, language),
     ]),
+    ...section(dataKinds.self_assessments, data.selfAssessments, (written) => [
+      { subheading: formatTimestamp(written.updatedAt) },
+      factsIn(language, areaFacts(written, language)),
+    ]),
     ...section(dataKinds.notes, data.notes, (note) => [
       ...noteBlocks(note, language),
       ...about(note.apprenticeName),

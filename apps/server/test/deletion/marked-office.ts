@@ -43,6 +43,10 @@ async function writeEvaluations(
   contract: { id: string },
 ) {
   const { id } = (await office.evaluationsOf(contract))[0]!;
+  await apprentice.call(evaluationsApi.saveSelfAssessment, {
+    id: contract.id,
+    body: { comments: { skills: aboutHer('own view') } },
+  });
   for (const version of ['first', 'second']) {
     const { updatedAt } = await contact.call(evaluationsApi.get, { id });
     const texts = {

@@ -144,6 +144,7 @@ test("an export holds one's own data, the office's adds the hidden notes, and ne
       'Merket AS',
       'first summary',
       'second summary',
+      'own view',
       'note by apprentice',
       'QAPPRENTICE says',
     ])

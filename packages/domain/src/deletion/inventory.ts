@@ -142,11 +142,27 @@ export const dataInventory: Record<string, TableDeclaration> = {
   evaluation_versions: {
     parents: onContract,
     holds: {
-      evaluation_dates: ['id', 'evaluationId', 'contractId', 'submittedAt', 'acknowledgedAt', 'reopenedAt'],
+      evaluation_dates: [
+        'id',
+        'evaluationId',
+        'contractId',
+        'periodNo',
+        'extra',
+        'dueDate',
+        'submittedAt',
+        'acknowledgedAt',
+        'reopenedAt',
+      ],
       evaluation_text: assessment.text,
       authorship: ['submittedBy'],
     },
     blanks: assessment.blanks,
+    formats: assessment.formats,
+  },
+  self_assessments: {
+    parents: onContract,
+    removedAs: 'self_assessments',
+    holds: { self_assessments: ['ratings', 'comments'], technical: ['id', 'contractId', 'evaluationId', 'updatedAt'] },
     formats: assessment.formats,
   },
   history: {

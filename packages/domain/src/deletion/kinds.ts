@@ -93,6 +93,13 @@ const catalogue = {
     en: 'Levels and texts in evaluations, in every version',
     nb: 'Nivåer og tekster i halvårsvurderinger, i alle versjoner',
   },
+  self_assessments: {
+    fate: 'erased_for_apprentice',
+    exported: true,
+    mentions: true,
+    en: 'Self-assessments',
+    nb: 'Egenvurderinger',
+  },
   reasons: {
     fate: 'erased_for_apprentice',
     exported: true,
