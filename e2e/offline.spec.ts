@@ -52,3 +52,33 @@ test('a queue in the first stored format survives an offline reload, and a refus
     .poll(() => page.evaluate(() => Object.keys(localStorage).filter((key) => /own|cache/.test(key))))
     .toEqual([]);
 });
+
+test('a note with an attachment is written offline on a page never opened, and arrives once', async ({
+  office,
+  openAs,
+}) => {
+  const { contact, apprentice } = await office.addApprenticeship();
+  const page = await openAs(contact, '/', { width: 390 });
+  await page.waitForFunction(
+    `navigator.serviceWorker.controller && localStorage['laeretid.cache']?.includes('/follow-up-notes')`,
+  );
+  await page.context().setOffline(true);
+  await page.goto(`/apprentices/${apprentice.id}/follow-up`);
+
+  await page.getByRole('button', { name: 'New note' }).click();
+  await page.getByLabel('Text', { exact: true }).fill('Skrevet i kjelleren.');
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose file' }).click();
+  await (
+    await choosing
+  ).setFiles({ name: 'skjema.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n') });
+  await expect(page.getByText('skjema.pdf')).toBeVisible();
+  await page.getByRole('button', { name: 'Save note' }).click();
+  await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: /^Open / }).filter({ hasText: 'skjema.pdf' })).toBeVisible();
+  expect((await contact.call(followUpApi.list)).items).toMatchObject([{ text: 'Skrevet i kjelleren.' }]);
+});
