@@ -13,6 +13,7 @@ export function describeFailure(error: unknown, { t, explain }: Words): string {
 
 /** Tells of a failure that no form shows. */
 export function reportFailure(error: unknown) {
+  // eslint-disable-next-line no-console -- a fault in the app itself must reach a developer
   if (!(error instanceof ApiFailure)) console.error(error);
   else if (error.kind === 'signedOut') return;
   toast.failed(describeFailure(error, currentWords()));
