@@ -31,25 +31,27 @@ export interface TestServerOptions {
   webRoot?: string;
 }
 
-async function onPostgres(statement: string): Promise<void> {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function onPostgres(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /** The settings of an empty installation: a new folder and, with TEST_DATABASE_URL, a new PostgreSQL database. */
-export async function emptyInstallation(): Promise<{ env: Record<string, string>; remove(): Promise<void> }> {
+export async function emptyInstallation(
+  postgresUrl = process.env.TEST_DATABASE_URL ?? '',
+): Promise<{ env: Record<string, string>; remove(): Promise<void> }> {
   const env: Record<string, string> = { PORT: '0', DATA_DIR: await mkdtemp(join(tmpdir(), 'laeretid-test-')) };
   const database = `laeretid_${randomUUID().replaceAll('-', '')}`;
-  if (process.env.TEST_DATABASE_URL) {
-    await onPostgres(`create database ${database}`);
-    env.DATABASE_URL = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: database }).href;
+  if (postgresUrl) {
+    await onPostgres(postgresUrl, `create database ${database}`);
+    env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: database }).href;
   }
   return {
     env,
     async remove() {
       await rm(env.DATA_DIR, { recursive: true, force: true });
-      if (env.DATABASE_URL) await onPostgres(`drop database ${database} with (force)`);
+      if (env.DATABASE_URL) await onPostgres(postgresUrl, `drop database ${database} with (force)`);
     },
   };
 }
