@@ -28,7 +28,12 @@ export default function PeopleScreen() {
     <OnlyFor roles={adminOnly}>
       <ListPage
         title={t('shell.people')}
-        actions={<ActionButton icon="invite" label={t('people.invite.admin')} onPress={() => setInviting(true)} />}
+        actions={
+          <>
+            <ActionButton icon="invite" label={t('people.invite.admin')} onPress={() => setInviting(true)} />
+            <ActionButton variant="outlined" label={t('people.invite.several')} href="/import/invites" />
+          </>
+        }
         list={people}
         filtered={!!q || active > 0}
         empty={{ icon: 'people', title: t('common.noMatches.title') }}
