@@ -3,9 +3,10 @@ import { useEffect } from 'react';
 import { readAhead, useIsOnline, useMe } from '../api';
 import { fetchAhead as followUp } from '../follow-up';
 import { fetchAhead as contracts } from '../contracts';
+import { fetchAhead as evaluations } from '../evaluations';
 import { fetchAhead as people } from '../people';
 
-const features: ((contract: Contract) => Promise<unknown>)[] = [people, contracts, followUp];
+const features: ((contract: Contract) => Promise<unknown>)[] = [people, contracts, evaluations, followUp];
 
 async function fetchOwnPages() {
   const home = await readAhead(homeApi.get);

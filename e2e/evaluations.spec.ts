@@ -1,0 +1,66 @@
+import { addDays, addMonths, evaluationsApi, homeApi, todayInOslo } from '@laeretid/domain';
+import { expect, fillAndSubmit, test } from './support';
+
+test('acceptance 4: incomplete submit', async ({ office, openAs }) => {
+  const { contact, contract } = await office.addApprenticeship();
+  const [{ id }] = await office.evaluationsOf(contract);
+  const page = await openAs(contact, `/evaluations/${id}`, { width: 390 });
+  const area = (name: string) => page.getByRole('radiogroup', { name });
+  for (const name of ['Skills', 'Cooperation', 'Attendance', 'Progress'])
+    await area(name).getByText('As expected').click();
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect(area('Safety')).toHaveAttribute('aria-invalid', 'true');
+  await expect(page.getByText('Choose a level.')).toBeInViewport();
+
+  await area('Safety').getByText('On the way').click();
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect(page.getByText(/, Geir Haugen/)).toBeVisible();
+});
+
+test('acceptance 5: acknowledge', async ({ office, openAs }) => {
+  const { contact, apprentice, contract } = await office.addApprenticeship();
+  const { id } = await fillAndSubmit(contact, (await office.evaluationsOf(contract))[0]);
+  const page = await openAs(apprentice, `/evaluations/${id}`, { width: 390 });
+  await page.getByLabel('The apprentice’s comment').fill('Enig.');
+  await page.getByRole('button', { name: 'Acknowledge' }).click();
+  await expect(page.getByText('Acknowledged').first()).toBeVisible();
+
+  const desk = await openAs(office.admin, `/evaluations/${id}`);
+  await expect(desk.getByText('Enig.')).toBeVisible();
+  await expect(desk.getByText(/^\d\d\.\d\d\.\d{4} \d\d:\d\d$/)).toBeVisible();
+});
+
+test('acceptance 6: overdue', async ({ server, office, openAs }) => {
+  const today = todayInOslo();
+  const { contract } = await office.addApprenticeship({
+    startDate: addMonths(today, -5),
+    endDate: addMonths(today, 12),
+  });
+  const [{ id }] = await office.evaluationsOf(contract);
+  await office.admin.call(evaluationsApi.move, { id, body: { dueDate: addDays(today, -1) } });
+  expect(await office.admin.call(homeApi.get)).toMatchObject({ overdueEvaluations: 0 });
+  await server.runDailyJob();
+  expect(await office.admin.call(homeApi.get)).toMatchObject({ overdueEvaluations: 1 });
+  const page = await openAs(office.admin, '/evaluations?due=overdue');
+  await expect(page.getByRole('link', { name: /Emma Solberg/ })).toContainText('Overdue');
+});
+
+test('typed text survives a reload, and a conflict is settled field by field', async ({ office, openAs }) => {
+  const { contact, contract } = await office.addApprenticeship();
+  const [{ id, updatedAt }] = await office.evaluationsOf(contract);
+  const page = await openAs(contact, `/evaluations/${id}`);
+  await page.getByLabel('Summary').fill('Min tekst');
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('Min tekst');
+  await page.reload();
+  await expect(page.getByLabel('Summary')).toHaveValue('Min tekst');
+
+  await office.admin.call(evaluationsApi.saveDraft, { id, body: { updatedAt, summary: 'Deres', goals: 'Mål' } });
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText('Changed by someone else — reload').first()).toBeVisible();
+  await page.getByRole('radiogroup', { name: 'Agreed goals' }).getByText('The saved one').click();
+  await page.getByRole('button', { name: 'Continue with these' }).click();
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect
+    .poll(() => contact.call(evaluationsApi.get, { id }))
+    .toMatchObject({ summary: 'Min tekst', goals: 'Mål' });
+});
