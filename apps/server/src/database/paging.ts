@@ -27,7 +27,8 @@ export async function fetchPage<DB, TB extends keyof DB, Row, Item>(
   present: (row: Row) => Item,
 ): Promise<Page<Item>> {
   const columns = Object.keys(by).map((column) => sql.ref(column));
-  let page = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query).limit(limit + 1);
+  // With the limit as a parameter, both engines plan the statement anew each time.
+  let page = columns.reduce((ordered, column) => ordered.orderBy(column, direction), query).limit(sql.lit(limit + 1));
   if (cursor) {
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     page = page.where(sql<SqlBool>`(${sql.join(columns)}) ${beyond} (${sql.join(readCursor(cursor, columns.length))})`);

@@ -3,6 +3,7 @@ import { refuse } from '@laeretid/domain';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import type { Database, Db } from './engine';
+import { describeDataToPlanner } from './sqlite-statistics';
 
 const CACHED_STATEMENTS = 500;
 const LONGEST_WAIT_FOR_WRITER_MS = 60_000;
@@ -80,6 +81,7 @@ export function openSqlite(file: string): Database {
     async runScript(_db, script) {
       // SQLite would read the INT in this type's name, and store a phone number or a note of digits as a number.
       connection.exec(script.replace(/\bplaintext\b/g, 'text'));
+      describeDataToPlanner(connection);
     },
     // Its samples are dropped with each scrub.
     withholdStatistics: async () => {},
