@@ -91,12 +91,16 @@ test('a note written without signal waits in the log and arrives once', async ({
   await page.getByRole('button', { name: 'New note' }).click();
   await page.context().setOffline(true);
   await page.getByLabel('Text', { exact: true }).fill('Skrevet i kjelleren.');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Choose file' }).click();
+  await (await chooser).setFiles({ name: 'plan.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n') });
+  await expect(page.getByText('plan.pdf')).toBeVisible();
   await page.getByRole('button', { name: 'Save note' }).click();
   await expect(page.getByRole('button', { name: 'New note' })).toBeVisible();
   await expect(page.getByText('Skrevet i kjelleren.')).toBeVisible();
   expect(await textsFor(contact)).toEqual([]);
 
   await page.context().setOffline(false);
-  await expect(page.getByRole('article')).toContainText('Skrevet i kjelleren.');
+  await expect(page.getByRole('article')).toContainText(/Skrevet i kjelleren.*plan\.pdf/);
   expect(await textsFor(contact)).toEqual(['Skrevet i kjelleren.']);
 });
