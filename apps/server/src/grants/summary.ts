@@ -68,12 +68,13 @@ export async function summariseYear(context: Reading, year: number) {
 export function pageOfCompanies(context: Reading, periods: ReturnType<typeof periodsOf>, query: PageQuery) {
   const theirContracts = context
     .see('contracts')
-    .select('contracts.companyId')
+    .select('contracts.id')
+    .where(sql<boolean>`contracts."companyId" = organisations.id`)
     .where((eb) => eb.exists(periods.select('grantPeriods.id').where(sql<boolean>`"contractId" = contracts.id`)));
   const companies = context
     .see('all_organisations')
     .select(['organisations.id', 'organisations.name', 'organisations.sortKey'])
-    .where('organisations.id', 'in', theirContracts);
+    .where((eb) => eb.exists(theirContracts));
   const by = { 'organisations.sortKey': 'sortKey', 'organisations.id': 'id' } as const;
   return fetchPage(companies, { by }, query, ({ id, name }) => ({ id, companyName: name }));
 }

@@ -131,7 +131,7 @@ export const grantMigrations: Migrations = {
     create table "grantPeriods" (${periodColumns});
     create unique index grant_periods_by_contract on "grantPeriods" ("contractId", "officeId", month);
     create index grant_periods_by_month on "grantPeriods" ("officeId", month, status, "amountOre", "receivedOre");
-    create index grant_periods_by_claim on "grantPeriods" ("claimId", "officeId", "contractId", status, "amountOre", "receivedOre")
+    create index grant_periods_by_claim on "grantPeriods" ("claimId", status, "officeId", "contractId", "amountOre", "receivedOre")
       where "claimId" is not null;
     create index grant_periods_expected on "grantPeriods" ("officeId", "periodEnd") where status = 'expected';
     create index grant_periods_unsettled on "grantPeriods" ("officeId", month) where ${UNSETTLED};
