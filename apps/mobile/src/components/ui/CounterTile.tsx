@@ -15,6 +15,9 @@ export function CounterTile({ label, value, icon, tone, href }: Props) {
   const colours = tone && value !== 0 ? tones[tone] : undefined;
   const content = (
     <>
+      <Txt variant="supporting" color={palette.body}>
+        {label}
+      </Txt>
       <View style={styles.top}>
         <Txt variant={String(value).length > 6 ? 'section' : 'title'} color={colours?.ink} style={styles.value}>
           {value}
@@ -25,9 +28,6 @@ export function CounterTile({ label, value, icon, tone, href }: Props) {
           </View>
         )}
       </View>
-      <Txt variant="supporting" color={palette.body}>
-        {label}
-      </Txt>
     </>
   );
   if (!href) return <View style={[surface.card, styles.tile]}>{content}</View>;
@@ -44,7 +44,8 @@ export function CounterTile({ label, value, icon, tone, href }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: space.xs, padding: space.lg },
+  // The label is read first and drawn last.
+  tile: { flexDirection: 'column-reverse', justifyContent: 'flex-end', flexGrow: 1, gap: space.xs, padding: space.lg },
   active: { borderColor: palette.accent },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   value: { flex: 1, fontVariant: ['tabular-nums'] },
