@@ -1,7 +1,7 @@
 import { fields, hasLostAccess, refuse, signInIdleMs, type SignedIn } from '@laeretid/domain';
 import type { Actor } from '../access';
 import type { Change, Services } from '../core';
-import type { Db } from '../database';
+import { precompiled, type Db } from '../database';
 import { personColumns } from '../people/queries';
 import { digest, type Credentials } from './credentials';
 
@@ -36,16 +36,18 @@ async function refuseToken(db: Db, token: string): Promise<never> {
   return refuse(person && hasLostAccess(person) ? 'access_ended' : 'not_signed_in');
 }
 
-export async function actorOfToken({ database, clock }: Services, token: string | undefined): Promise<Actor> {
-  if (!token) refuse('not_signed_in');
-  const signInId = digest(token);
-  const found = await database.reader
+const findSignIn = precompiled((db, { signInId }: { signInId: string }) =>
+db
     .selectFrom('sign_ins')
     .innerJoin('persons', 'persons.id', 'sign_ins.personId')
     .innerJoin('offices', 'offices.id', 'persons.officeId')
     .select(['persons.id', 'role', 'officeId', 'orgId', 'language', 'erasureCount', 'lastUsedAt'])
-    .where('sign_ins.id', '=', signInId)
-    .executeTakeFirst();
+    .where('sign_ins.id', '=', signInId));
+
+export async function actorOfToken({ database, clock }: Services, token: string | undefined): Promise<Actor> {
+  if (!token) refuse('not_signed_in');
+  const signInId = digest(token);
+  const [found] = await findSignIn(database.reader, { signInId }, '');
   if (!found) return refuseToken(database.reader, token);
 
   const { lastUsedAt, ...person } = found;

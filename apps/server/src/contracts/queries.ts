@@ -8,7 +8,7 @@ import {
   type PageQuery,
   type PersonStatus,
 } from '@laeretid/domain';
-import { contractAsSeenBy } from '../access';
+import { contractAsSeenBy, precompiledLookUp } from '../access';
 import { notFound, type Reading } from '../core';
 import { containsText, fetchPage } from '../database';
 import type { ContractRow } from './tables';
@@ -60,11 +60,10 @@ export function toContract(row: NamedRow): Contract {
 export const presentContract = ({ actor }: Reading, row: NamedRow): Contract =>
   contractAsSeenBy(actor, toContract(row));
 
+const lookUpContract = precompiledLookUp((see, id) => contractsWithNames({ see }).where('contracts.id', '=', id));
+
 export async function getContract(context: Reading, id: string): Promise<Contract> {
-  return presentContract(
-    context,
-    await contractsWithNames(context).where('contracts.id', '=', id).executeTakeFirstOrThrow(notFound),
-  );
+  return presentContract(context, (await lookUpContract(context.see, id)) ?? notFound());
 }
 
 export function filteredContracts(

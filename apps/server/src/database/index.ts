@@ -3,5 +3,6 @@ export * from './count';
 export type * from './engine';
 export * from './open';
 export * from './paging';
+export * from './precompiled';
 export * from './search';
 export type { Tables } from './tables';

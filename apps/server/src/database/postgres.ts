@@ -5,20 +5,44 @@ import type { Database, Db } from './engine';
 const NAMED_STATEMENTS = 500;
 const MOST_PARAMETERS_WORTH_NAMING = 40;
 
+interface Statement {
+  text: string;
+  name?: string;
+  packed: boolean;
+}
+
+// The driver's cost is by the cell, so PostgreSQL sends each row of a query as one cell of JSON.
+const toStatement = (sql: string): Statement =>
+  sql.startsWith('select ') ? { text: `select to_json(packed) from (${sql}) packed`, packed: true } : { text: sql, packed: false };
+
 // A named statement is parsed once for each connection.
-function withNamedStatements(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  const nameOf = (text: string, values: unknown[]) => {
-    const worthNaming = values.length > 0 && values.length <= MOST_PARAMETERS_WORTH_NAMING;
-    if (worthNaming && !names.has(text) && names.size < NAMED_STATEMENTS) names.set(text, `s${names.size}`);
-    return names.get(text);
+function withStatementCache(pool: pg.Pool): PostgresPool {
+  const named = new Map<string, Statement>();
+  const statementFor = (sql: string, values: unknown[]) => {
+    const known = named.get(sql);
+    if (known) return known;
+    const statement = toStatement(sql);
+    if (values.length > 0 && values.length <= MOST_PARAMETERS_WORTH_NAMING && named.size < NAMED_STATEMENTS) {
+      statement.name = `s${named.size}`;
+      named.set(sql, statement);
+    }
+    return statement;
   };
+
+  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+  const wrap = (client: pg.PoolClient) => {
+    const query = async (sql: string, values: unknown[]) => {
+      const { text, name, packed } = statementFor(sql, values);
+      const result = await client.query<{ to_json: unknown }>({ text, name, values });
+      return packed ? { command: 'SELECT', rows: result.rows.map((row) => row.to_json) } : result;
+    };
+    const wrapper = { query, release: (broken?: boolean) => client.release(broken) } as unknown as PostgresPoolClient;
+    wrappers.set(client, wrapper);
+    return wrapper;
+  };
+
   return {
-    async connect() {
-      const client = await pool.connect();
-      const query = (text: string, values: unknown[]) => client.query({ name: nameOf(text, values), text, values });
-      return { query, release: (broken?: boolean) => client.release(broken) } as unknown as PostgresPoolClient;
-    },
+    connect: () => pool.connect().then((client) => wrappers.get(client) ?? wrap(client)),
     end: () => pool.end(),
   };
 }
@@ -32,7 +56,7 @@ function connect(url: string, max: number): Db {
   // A lost connection fails the query that uses it and is replaced. Unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool: withNamedStatements(pool) }) });
+  return new Kysely({ dialect: new PostgresDialect({ pool: withStatementCache(pool) }) });
 }
 
 const PLAINTEXT = `do $$ begin create domain plaintext as text collate "C"; exception when duplicate_object then null; end $$;`;

@@ -1,21 +1,43 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { refuse } from '@laeretid/domain';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
 import type { Database, Db } from './engine';
 import { describeDataToPlanner } from './sqlite-statistics';
 
 const CACHED_STATEMENTS = 500;
 const LONGEST_WAIT_FOR_WRITER_MS = 60_000;
 
+// better-sqlite3 makes a row as an array in half the time that it takes to make it as an object.
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  // Parsed, because V8 gives an object that is built key by key a slower form.
+  const blank = JSON.parse(JSON.stringify(Object.fromEntries(names.map((name) => [name, null])))) as object;
+  const toRow = (values: unknown) => {
+    const row: Record<string, unknown> = { ...blank };
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  };
+  statement.raw();
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 // Kysely prepares every statement anew, which costs more than running most of them.
 function withStatementCache(connection: Sqlite.Database): Db {
-  const statements = new Map<string, Sqlite.Statement>();
+  const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string) => {
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= CACHED_STATEMENTS) statements.clear();
-      statement = connection.prepare(sql);
+      statement = withQuickRows(connection.prepare(sql));
       statements.set(sql, statement);
     }
     return statement;
