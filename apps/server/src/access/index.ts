@@ -43,8 +43,9 @@ export function scopeFor(db: Db, actor: Actor): See {
 
 /** A `precompiled` query for one record, under the same rules. They branch on the role alone, so each role has its SQL. */
 export function precompiledLookUp<Row>(build: (see: See, id: string) => Compilable<Row>) {
-  const run = precompiled((db, { recordId, ...ids }: Record<'recordId' | 'id' | 'officeId' | 'orgId', string>, role: Role) =>
-    build(scopeFor(db, { ...ids, role } as Actor), recordId),
+  const run = precompiled(
+    (db, { recordId, ...ids }: Record<'recordId' | 'id' | 'officeId' | 'orgId', string>, role: Role) =>
+      build(scopeFor(db, { ...ids, role } as Actor), recordId),
   );
   return async (see: See, recordId: string): Promise<Row | undefined> => {
     const { id, officeId, orgId, role } = see[origin].actor;

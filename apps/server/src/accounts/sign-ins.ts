@@ -37,12 +37,13 @@ async function refuseToken(db: Db, token: string): Promise<never> {
 }
 
 const findSignIn = precompiled((db, { signInId }: { signInId: string }) =>
-db
+  db
     .selectFrom('sign_ins')
     .innerJoin('persons', 'persons.id', 'sign_ins.personId')
     .innerJoin('offices', 'offices.id', 'persons.officeId')
     .select(['persons.id', 'role', 'officeId', 'orgId', 'language', 'erasureCount', 'lastUsedAt'])
-    .where('sign_ins.id', '=', signInId));
+    .where('sign_ins.id', '=', signInId),
+);
 
 export async function actorOfToken({ database, clock }: Services, token: string | undefined): Promise<Actor> {
   if (!token) refuse('not_signed_in');

@@ -13,7 +13,9 @@ interface Statement {
 
 // The driver's cost is by the cell, so PostgreSQL sends each row of a query as one cell of JSON.
 const toStatement = (sql: string): Statement =>
-  sql.startsWith('select ') ? { text: `select to_json(packed) from (${sql}) packed`, packed: true } : { text: sql, packed: false };
+  sql.startsWith('select ')
+    ? { text: `select to_json(packed) from (${sql}) packed`, packed: true }
+    : { text: sql, packed: false };
 
 // A named statement is parsed once for each connection.
 function withStatementCache(pool: pg.Pool): PostgresPool {
