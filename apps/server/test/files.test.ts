@@ -60,3 +60,22 @@ test('a file is seen with its record, and one that no record took is cleared wit
   await server.runDailyJob();
   expect(await server.services.files.ids()).toEqual([id]);
 });
+
+// Made with libheif: 128 by 64, red beside blue, and marked as turned a quarter like an iPhone's portrait photo.
+const heic = Buffer.from(
+  [
+    'AAAAHGZ0eXBoZWljAAAAAG1pZjFoZWljbWlhZgAAAUxtZXRhAAAAAAAAACFoZGxyAAAAAAAAAABwaWN0AAAAAAAAAAAAAAAAAAAAACJpbG9jAAAA',
+    'AERAAAEAAQAAAAABcAABAAAAAAAAADEAAAAjaWluZgAAAAAAAQAAABVpbmZlAgAAAAABAABodmMxAAAAAA5waXRtAAAAAAABAAAAzGlwcnAAAACt',
+    'aXBjbwAAAHhodmNDAQNwAAAAAAAAAAAAHvAA/P34+AAADwNgAAEAGEABDAH//wNwAAADAJAAAAMAAAMAHroCQGEAAQArQgEBA3AAAAMAkAAAAwAA',
+    'AwAeoBAgQWW6kkprm4CGgwIAAAMAMgAAAwACEGIAAQAHRAHBcrAiQAAAABRpc3BlAAAAAAAAAIAAAABAAAAAEHBpeGkAAAAAAwgICAAAAAlpcm90',
+    'AwAAABdpcG1hAAAAAAAAAAEAAQSBAgOEAAAAOW1kYXQAAAAtKAGvE4DmqHDT//4mlH/9OueH6eXS0nm9lAH//WmpI/wqHf/rQTlKx//0pMC/',
+  ].join(''),
+  'base64',
+);
+
+test('a HEIC photo is stored as an upright JPEG', async () => {
+  const stored = sharp(await office.admin.call(filesApi.get, { id: fileIdOf(await upload(heic)) }));
+  expect(await stored.metadata()).toMatchObject({ format: 'jpeg', width: 64, height: 128 });
+  const [red, , blue] = await stored.raw().toBuffer();
+  expect([red > 200, blue < 50]).toEqual([true, true]);
+});

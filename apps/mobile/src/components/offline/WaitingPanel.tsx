@@ -1,6 +1,7 @@
 import { areas } from '@laeretid/domain';
 import { ActionButton, confirm, Inline, Panel, Pile, Pill, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
+import { useIsOnline } from '@/services/api';
 import { copyText } from '@/services/device';
 import { discardQueued, retryQueued, useQueue, type Queued } from '@/services/offline';
 
@@ -12,6 +13,7 @@ function textOf(item: Queued) {
 
 function WaitingItem({ item, linked }: { item: Queued; linked: boolean }) {
   const { t, explain } = useWords();
+  const online = useIsOnline();
   const text = textOf(item);
   const button = { compact: true, variant: 'text' } as const;
 
@@ -38,7 +40,9 @@ function WaitingItem({ item, linked }: { item: Queued; linked: boolean }) {
       )}
       {item.kind === 'note' && item.file && <Txt variant="supporting">{item.file.name}</Txt>}
       <Inline gap="xs">
-        <ActionButton {...button} icon="refresh" label={t('common.retry')} onPress={() => retryQueued(item.key)} />
+        {online && (
+          <ActionButton {...button} icon="refresh" label={t('common.retry')} onPress={() => retryQueued(item.key)} />
+        )}
         {linked && (
           <ActionButton
             {...button}

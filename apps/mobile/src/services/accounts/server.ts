@@ -17,7 +17,7 @@ export function readServerAddress(
 export async function connectToServer(origin: string): Promise<boolean> {
   const health = await call(accountsApi.health, {}, { baseURL: origin, timeout: 10_000 }).catch(() => undefined);
   if (health?.app !== 'laeretid') return false;
-  if (origin !== useSession.getState().server) useSession.setState({ server: origin, token: null, ended: 'left' });
+  if (origin !== useSession.getState().server) useSession.setState({ server: origin, token: null, ended: null });
   return true;
 }
 

@@ -16,9 +16,14 @@ type Stored = { format: number; personId: string; erasures?: string; queries: De
 
 const isWithdrawn = (error: unknown) => error instanceof ApiFailure && ['missing', 'forbidden'].includes(error.kind);
 
+let erasureSeenAt = 0;
+
 // Attachments are keyed by a name rather than a path, and stay in memory.
 const isStorable = ({ queryKey, state }: Query) =>
-  String(queryKey[0]).startsWith('/') && state.data !== undefined && !isWithdrawn(state.error);
+  String(queryKey[0]).startsWith('/') &&
+  state.data !== undefined &&
+  state.dataUpdatedAt >= erasureSeenAt &&
+  !isWithdrawn(state.error);
 
 /** The most recently fetched answers that fit. Of a long list only the first two pages are kept. */
 function newestThatFit(): string[] {
@@ -70,7 +75,9 @@ queryClient.getQueryCache().subscribe((event) => {
 // Someone was erased, and any answer fetched before may hold their data.
 useErasures.subscribe(({ count }, before) => {
   if (count === undefined || before.count === undefined || count === before.count) return;
+  erasureSeenAt = Date.now();
   void dropStoredCache();
+  // What is on screen is fetched again rather than removed, which would close an open form.
   queryClient.removeQueries({ type: 'inactive' });
   void queryClient.invalidateQueries();
 });

@@ -1,9 +1,9 @@
 import { homeApi, type Contract } from '@laeretid/domain';
 import { useEffect } from 'react';
-import { readAhead, useIsOnline, useMe } from '../api';
+import { readAhead, useErasures, useIsOnline, useMe } from '../api';
+import { fetchAhead as evaluations } from '../evaluations';
 import { fetchAhead as followUp } from '../follow-up';
 import { fetchAhead as contracts } from '../contracts';
-import { fetchAhead as evaluations } from '../evaluations';
 import { fetchAhead as people } from '../people';
 
 const features: ((contract: Contract) => Promise<unknown>)[] = [people, contracts, evaluations, followUp];
@@ -18,6 +18,8 @@ async function fetchOwnPages() {
 export function useFetchingAhead() {
   const online = useIsOnline();
   const { role } = useMe();
+  // An erasure empties the cache, so it has to be filled again.
+  const erasures = useErasures(({ count }) => count);
   useEffect(() => {
     if (!online || role === 'admin') return;
     // A page that could not be fetched says so itself when it is opened.
@@ -25,5 +27,5 @@ export function useFetchingAhead() {
     run();
     const timer = setInterval(run, 15 * 60_000);
     return () => clearInterval(timer);
-  }, [online, role]);
+  }, [online, role, erasures]);
 }

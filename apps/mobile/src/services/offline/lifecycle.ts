@@ -16,10 +16,12 @@ async function clearOwnWork(personId: string) {
 
 // An expired sign-in keeps the person's work for their return. Signing out or losing access clears it.
 useSession.subscribe(({ token, ended }, before) => {
-  if (token === before.token || !before.token) return;
+  // Signing out of an expired sign-in ends it twice: first by the 401, then as left.
+  if (token === before.token ? ended === before.ended : !before.token) return;
   useQueue.setState({ items: [] });
   dropStoredCache().catch(reportFailure);
-  if (before.person && (ended === 'left' || ended === 'revoked')) clearOwnWork(before.person.id).catch(reportFailure);
+  if (before.person && !token && (ended === 'left' || ended === 'revoked'))
+    clearOwnWork(before.person.id).catch(reportFailure);
 });
 
 export const hasUnsentWork = () => useQueue.getState().items.length > 0 || hasTypedText();

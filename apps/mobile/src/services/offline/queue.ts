@@ -170,5 +170,11 @@ export function openQueue(personId: string, ports: QueuePorts) {
 
   const retry = (key: string) => change<Queued>(key, (stored) => stored && { ...stored, refusal: undefined });
 
-  return { list, addDraft, addNote, discard, retry, flush };
+  async function takeLineage(id: string) {
+    const lineage = await read<Lineage>(lineageKey(id));
+    await storage.removeItem(lineageKey(id));
+    return lineage;
+  }
+
+  return { takeLineage, list, addDraft, addNote, discard, retry, flush };
 }

@@ -75,11 +75,24 @@ async function sendNow(key: string, { keepIfRefused = false } = {}) {
   return { sent: !left, record: round?.sent.get(key) };
 }
 
+// What a save that the person saw arrive led to. Only this tab may build on it: in another, the old version is a real conflict.
+const savedHere = new Map<string, string>();
+useSession.subscribe(({ token }, before) => token !== before.token && savedHere.clear());
+
+function pastOwnSaves(id: string, updatedAt: string): string {
+  const next = savedHere.get(`${id} ${updatedAt}`);
+  return next && next !== updatedAt ? pastOwnSaves(id, next) : updatedAt;
+}
+
 export async function queueDraft(
   draft: Pick<QueuedDraft, 'id' | 'updatedAt' | 'content' | 'label'>,
 ): Promise<{ sent: true; record: Evaluation } | { sent: false }> {
   const keepIfRefused = useQueue.getState().items.some(({ id }) => id === draft.id);
-  const { sent, record } = await sendNow(await ownQueue().addDraft(draft), { keepIfRefused });
+  const queue = ownQueue();
+  const key = await queue.addDraft({ ...draft, updatedAt: pastOwnSaves(draft.id, draft.updatedAt) });
+  const { sent, record } = await sendNow(key, { keepIfRefused });
+  const lineage = sent ? await queue.takeLineage(draft.id) : undefined;
+  lineage?.from.forEach((from) => savedHere.set(`${draft.id} ${from}`, lineage.to));
   // Another round may have taken it.
   return sent ? { sent, record: record ?? (await call(evaluationsApi.get, { id: draft.id })) } : { sent };
 }
@@ -105,8 +118,3 @@ export async function retryQueued(key: string) {
 
 export const useQueuedDraft = (id: string) =>
   useQueue(({ items }) => items.find((item): item is QueuedDraft => item.kind === 'draft' && item.id === id));
-
-export const useQueuedNotes = (contractId: string) =>
-  useQueue(({ items }) => items)
-    .filter((item) => item.kind === 'note')
-    .filter((note) => note.body.contractId === contractId);
