@@ -57,10 +57,41 @@ test('typed text survives a reload, and a conflict is settled field by field', a
   await office.admin.call(evaluationsApi.saveDraft, { id, body: { updatedAt, summary: 'Deres', goals: 'Mål' } });
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect(page.getByText('Changed by someone else — reload').first()).toBeVisible();
-  await page.getByRole('radiogroup', { name: 'Agreed goals' }).getByText('The saved one').click();
+  await expect(page.getByRole('radiogroup', { name: 'Summary' })).toContainText('Deres');
+  await expect(
+    page.getByRole('radiogroup', { name: 'Agreed goals' }).getByRole('radio', { name: /Mål/ }),
+  ).toBeChecked();
   await page.getByRole('button', { name: 'Continue with these' }).click();
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect
     .poll(() => contact.call(evaluationsApi.get, { id }))
     .toMatchObject({ summary: 'Min tekst', goals: 'Mål' });
+});
+
+test('the company sees the self-assessment, and the office moves, adds and reopens', async ({ office, openAs }) => {
+  const { contact, apprentice, contract } = await office.addApprenticeship();
+  const [first] = await office.evaluationsOf(contract);
+  const phone = await openAs(apprentice, '/evaluations', { width: 390 });
+  await phone.getByRole('button', { name: 'Write your self-assessment' }).click();
+  await phone.getByRole('radiogroup', { name: 'Safety' }).getByText('On the way').click();
+  await phone.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(phone.getByRole('button', { name: 'Edit your self-assessment' })).toBeVisible();
+
+  await fillAndSubmit(contact, first);
+  const desk = await openAs(office.admin, `/evaluations/${first.id}`);
+  const dialog = desk.getByRole('dialog');
+  await expect(desk.getByText('The apprentice’s own view: 2 – On the way')).toBeVisible();
+  await desk.getByRole('button', { name: 'Reopen' }).click();
+  await dialog.getByRole('button', { name: 'Reopen' }).click();
+  await expect(desk.getByText(/Earlier version/)).toBeVisible();
+  await desk.getByRole('button', { name: 'Move the due date' }).click();
+  await dialog.getByRole('textbox', { name: 'Due date' }).fill('15.02.2026');
+  await dialog.getByRole('button', { name: 'Save' }).click();
+  await expect(desk.getByText(/Due 15.02.2026/)).toBeVisible();
+
+  await desk.goto(`/apprentices/${apprentice.id}/evaluations`);
+  await desk.getByRole('button', { name: 'Add an extra evaluation' }).click();
+  await dialog.getByRole('textbox', { name: 'Due date' }).fill('01.05.2026');
+  await dialog.getByRole('button', { name: 'Save' }).click();
+  await expect(desk.getByText('Extra evaluation, period 2')).toBeVisible();
 });

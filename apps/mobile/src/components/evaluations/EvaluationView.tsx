@@ -1,36 +1,66 @@
 import {
   evaluationsApi,
-  formatTimestamp,
   isRunning,
   isSubmitted,
+  limits,
   previousEvaluation,
+  selfAssessmentFor,
   type Evaluation,
 } from '@laeretid/domain';
+import { useState } from 'react';
 import { FormActions, TextField, useSchemaForm } from '@/components/form';
-import { WaitingPanel } from '@/components/offline';
-import { ActionButton, ButtonGroup, confirm, Panel, Pile } from '@/components/ui';
+import { useKeptForm, WaitingPanel } from '@/components/offline';
+import { ActionButton, confirmDiscard, Inline, Panel, Pile, RowGroup } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
-import {
-  acknowledgeEvaluation,
-  reopenEvaluation,
-  saveEvaluationPdf,
-  useContractEvaluations,
-} from '@/services/evaluations';
+import { acknowledgeEvaluation, saveEvaluationPdf, useContractEvaluations } from '@/services/evaluations';
+import { forgetText, keptText } from '@/services/offline';
 import { AssessmentFacts } from './AssessmentFacts';
 import { DraftForm } from './DraftForm';
+import { EarlierVersion } from './EarlierVersion';
+import { OfficeActions } from './OfficeActions';
+import { typedDraftKey, type TypedDraft } from './useDraft';
 
 function AcknowledgeForm({ evaluation: { id, updatedAt } }: { evaluation: Evaluation }) {
   const { t } = useWords();
+  const key = `acknowledgement.${id}`;
   const form = useSchemaForm({
     schema: evaluationsApi.acknowledge.body,
     defaults: { comment: '', updatedAt },
     save: (body) => acknowledgeEvaluation(id, body),
+    onSaved: () => forgetText(key),
+    guarded: false,
   });
+  useKeptForm(form, key);
   return (
     <Panel subtitle={t('evaluations.meaning')} title={t('evaluations.acknowledge')}>
-      <TextField form={form} name="comment" label={t('evaluations.apprenticeComment')} multiline optional />
+      <TextField
+        form={form}
+        name="comment"
+        label={t('evaluations.apprenticeComment')}
+        limit={limits.evaluationText}
+        multiline
+        optional
+      />
       <FormActions form={form} label={t('evaluations.acknowledge')} />
+    </Panel>
+  );
+}
+
+/** Text typed here before someone else submitted the evaluation or ended the contract. */
+function StrandedText({ id }: { id: string }) {
+  const { t } = useWords();
+  const [typed, setTyped] = useState(() => keptText<TypedDraft>(typedDraftKey(id)));
+  if (!typed) return null;
+  const discard = async () => {
+    if (!(await confirmDiscard())) return;
+    forgetText(typedDraftKey(id));
+    setTyped(undefined);
+  };
+  return (
+    <Panel variant="caution" title={t('evaluations.unsaved')} subtitle={t('evaluations.unsavedHelp')}>
+      <AssessmentFacts assessment={typed.content} />
+      <ActionButton variant="outlined" label={t('common.discard.confirm')} onPress={discard} />
     </Panel>
   );
 }
@@ -41,42 +71,48 @@ export function EvaluationView({ evaluation }: { evaluation: Evaluation }) {
   const { id, status } = evaluation;
   const { data: contract } = useContractEvaluations(evaluation.contractId);
   const takesText = contract?.takesText ?? isRunning(evaluation.contractStatus);
-  const reopen = async () => {
-    const title = t('evaluations.reopen');
-    if (await confirm({ title, message: t('evaluations.reopenMessage'), confirmLabel: title }))
-      await reopenEvaluation(id);
-  };
+  const self = contract && selfAssessmentFor(contract, id);
+  const versions = contract?.versions.filter(({ evaluationId }) => evaluationId === id) ?? [];
+  const manages = role === 'admin' && takesText;
   return (
     <Pile>
       <WaitingPanel evaluationId={id} />
+      {(manages || isSubmitted(status)) && (
+        <Inline>
+          {isSubmitted(status) && (
+            <ActionButton
+              compact
+              variant="outlined"
+              icon="pdf"
+              label={t('evaluations.pdf')}
+              onPress={() => saveEvaluationPdf(id)}
+            />
+          )}
+          {manages && <OfficeActions evaluation={evaluation} />}
+        </Inline>
+      )}
       {takesText && !isSubmitted(status) ? (
-        <DraftForm key={id} evaluation={evaluation} previous={contract && previousEvaluation(contract, evaluation)} />
+        <DraftForm
+          evaluation={evaluation}
+          self={self}
+          previous={contract && previousEvaluation(contract, evaluation)}
+        />
       ) : (
-        <Panel>
-          <AssessmentFacts assessment={evaluation} />
-        </Panel>
+        <>
+          <Panel>
+            <AssessmentFacts assessment={evaluation} self={self} />
+          </Panel>
+          <StrandedText id={id} />
+        </>
       )}
       {role === 'apprentice' && status === 'submitted' && <AcknowledgeForm evaluation={evaluation} />}
-      {isSubmitted(status) && (
-        <ButtonGroup>
-          <ActionButton
-            variant="outlined"
-            icon="pdf"
-            label={t('evaluations.pdf')}
-            onPress={() => saveEvaluationPdf(id)}
-          />
-          {role === 'admin' && takesText && (
-            <ActionButton variant="outlined" label={t('evaluations.reopen')} onPress={reopen} />
-          )}
-        </ButtonGroup>
+      {versions.length > 0 && (
+        <RowGroup>
+          {versions.map((version) => (
+            <EarlierVersion key={version.id} version={version} />
+          ))}
+        </RowGroup>
       )}
-      {contract?.versions
-        .filter(({ evaluationId }) => evaluationId === id)
-        .map((version) => (
-          <Panel key={version.id} title={t('evaluations.version', { time: formatTimestamp(version.reopenedAt) })}>
-            <AssessmentFacts assessment={version} />
-          </Panel>
-        ))}
     </Pile>
   );
 }

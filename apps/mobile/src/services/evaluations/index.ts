@@ -1,4 +1,4 @@
-import { evaluationsApi, type Contract, type EvaluationFilter } from '@laeretid/domain';
+import { evaluationsApi, type Contract, type EndpointInput, type EvaluationFilter } from '@laeretid/domain';
 import { listSource, readAhead, saveFile, send, usePagedList, useRead } from '../api';
 
 export const useEvaluations = (query: EvaluationFilter) => usePagedList(listSource(evaluationsApi.list, { query }));
@@ -8,7 +8,14 @@ export const submitEvaluation = (id: string, updatedAt: string) =>
   send(evaluationsApi.submit, { id, body: { updatedAt } });
 export const acknowledgeEvaluation = (id: string, body: { comment?: string | null; updatedAt?: string }) =>
   send(evaluationsApi.acknowledge, { id, body });
-export const reopenEvaluation = (id: string) => send(evaluationsApi.reopen, { id, body: {} });
+export const reopenEvaluation = (id: string, body: { reason?: string | null }) =>
+  send(evaluationsApi.reopen, { id, body });
+export const moveDueDate = (id: string, body: { dueDate: string }) => send(evaluationsApi.move, { id, body });
+export const addExtraEvaluation = (contractId: string, { dueDate }: { dueDate: string }) =>
+  send(evaluationsApi.addExtra, { body: { contractId, dueDate } });
+export const removeExtraEvaluation = (id: string) => send(evaluationsApi.removeExtra, { id }, { leaving: true });
+export const saveSelfAssessment = (id: string, body: EndpointInput<typeof evaluationsApi.saveSelfAssessment>['body']) =>
+  send(evaluationsApi.saveSelfAssessment, { id, body });
 export const saveEvaluationPdf = (id: string) => saveFile(evaluationsApi.pdf, { id });
 export const saveApprenticePdf = (id: string) => saveFile(evaluationsApi.apprenticePdf, { id });
 

@@ -18,7 +18,9 @@ export default function EvaluationScreen() {
       subtitle={shown && `${say(evaluationName(shown))} · ${t('evaluations.due', { date: formatDate(shown.dueDate) })}`}
       pill={shown && { label: say(evaluationStatusWords[shown.status]), tone: statusTones[shown.status] }}
     >
-      <QueryGate query={query}>{(evaluation) => <EvaluationView evaluation={evaluation} />}</QueryGate>
+      <QueryGate query={query}>
+        {(evaluation) => <EvaluationView key={evaluation.id} evaluation={evaluation} />}
+      </QueryGate>
     </PageFrame>
   );
 }
