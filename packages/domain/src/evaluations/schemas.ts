@@ -19,7 +19,7 @@ export const evaluationContent = z.object({
 export type EvaluationContent = z.output<typeof evaluationContent>;
 
 function withoutUnset<T>(byArea: Partial<Record<Area, T | null>> | null): Partial<Record<Area, T>> {
-  return Object.fromEntries(areas.flatMap((key) => ((byArea?.[key] ?? null) === null ? [] : [[key, byArea[key]]])));
+  return Object.fromEntries(Object.entries(byArea ?? {}).filter(([, value]) => value !== null && value !== undefined));
 }
 
 const textOrNull = evaluationText.nullable().transform((text) => text ?? '');

@@ -1,6 +1,6 @@
 import { evaluationsApi } from '@laeretid/domain';
 import { expect, test } from 'vitest';
-import { fillAndSubmit, openOffice, startTestServer, textOfPdf } from './support';
+import { fillAndSubmit, openOffice, startTestServer, textOfPdf } from '../support';
 
 test('a self-assessment, a draft, a PDF and an earlier version reach only those who may see them', async ({
   onTestFinished,
