@@ -2,7 +2,7 @@ import { fileIdOf, fileUrlOf, refuse, type NoticeKind, type Page, type PageQuery
 import { listContracts } from '../contracts/queries';
 import type { Reading } from '../core';
 import { inBatches } from '../database';
-import { listEvaluations, withParsedAreas } from '../evaluations/queries';
+import { getContractEvaluations } from '../evaluations/overview';
 import { listNotes, listVersions } from '../follow-up/queries';
 import { getPerson } from '../people/queries';
 import { listRequests } from './queries';
@@ -24,21 +24,23 @@ export async function personToExport(caller: Reading, id: string): Promise<Perso
 }
 
 /** An apprentice's own, or those that a contact submitted. */
-async function evaluationsOf(own: Reading) {
+async function evaluationsOf(own: Reading, contracts: readonly { id: string }[]) {
   const { id, role } = own.actor;
-  const isTheirs = ({ submittedBy }: { submittedBy: string | null }) => role === 'apprentice' || submittedBy === id;
-  // An administrator submits none, and sees the whole office's.
-  const evaluations = role === 'admin' ? [] : await allPages((query) => listEvaluations(own, query));
-  const versions = role === 'admin' ? [] : await own.see('evaluation_versions').selectAll().orderBy('id').execute();
+  const isApprentice = role === 'apprentice';
+  const written = isApprentice
+    ? contracts
+    : await own
+        .see('evaluations')
+        .select('contractId as id')
+        .where('submittedBy', '=', id)
+        .union(own.see('evaluation_versions').select('contractId as id').where('submittedBy', '=', id))
+        .execute();
+  const found = await Promise.all(written.map((contract) => getContractEvaluations(own, contract.id)));
+  const isTheirs = ({ submittedBy }: { submittedBy: string | null }) => isApprentice || submittedBy === id;
   return {
-    evaluations: evaluations.filter(isTheirs),
-    earlierEvaluations: versions.filter(isTheirs).map(withParsedAreas),
-    selfAssessments:
-      role === 'apprentice'
-        ? (await own.see('self_assessments').select(['ratings', 'comments', 'updatedAt']).orderBy('id').execute()).map(
-            withParsedAreas,
-          )
-        : [],
+    evaluations: found.flatMap(({ evaluations }) => evaluations.filter(isTheirs)),
+    earlierEvaluations: found.flatMap(({ versions }) => versions.filter(isTheirs)),
+    selfAssessments: isApprentice ? found.flatMap(({ selfAssessments }) => selfAssessments) : [],
   };
 }
 
@@ -79,7 +81,7 @@ export async function gatherData(caller: Reading, own: Reading, person: Person) 
       .where('contactEmail', '=', email ?? '')
       .execute(),
     contracts,
-    ...(await evaluationsOf(own)),
+    ...(await evaluationsOf(own, contracts)),
     ...(await notesOf(caller, person, contracts)),
     messages: (
       await own

@@ -17,6 +17,7 @@ import {
   type Phrase,
 } from '@laeretid/domain';
 import type { PdfBlock } from '../documents';
+import { evaluationBlocks } from '../evaluations/pdf';
 import { noteBlocks } from '../follow-up/pdf';
 import type { ExportedFile, PersonData } from './export-data';
 
@@ -37,11 +38,6 @@ export const exportWords = {
   status: { en: 'Status', nb: 'Status' },
   reason: { en: 'Reason', nb: 'Begrunnelse' },
   evaluations: { en: 'Evaluations', nb: 'Halvårsvurderinger' },
-  summary: { en: 'Summary', nb: 'Oppsummering' },
-  goals: { en: 'Agreed goals', nb: 'Avtalte mål' },
-  submitted: { en: 'Submitted', nb: 'Levert' },
-  acknowledged: { en: 'Acknowledged', nb: 'Bekreftet' },
-  comment: { en: "The apprentice's comment", nb: 'Lærlingens kommentar' },
   earlierEvaluations: { en: 'Earlier versions of evaluations', nb: 'Tidligere versjoner av halvårsvurderinger' },
   replaced: { en: 'Replaced {when}', nb: 'Erstattet {when}' },
   messages: { en: 'Messages sent', nb: 'Sendte meldinger' },
@@ -89,16 +85,6 @@ const areaFacts = ({ ratings, comments }: Pick<Evaluation, 'ratings' | 'comments
     ];
   });
 
-const evaluationFacts = (evaluation: PersonData['evaluations' | 'earlierEvaluations'][number], language: Language) =>
-  factsIn(language, [
-    ...areaFacts(evaluation, language),
-    [exportWords.summary, evaluation.summary],
-    [exportWords.goals, evaluation.goals],
-    [exportWords.submitted, evaluation.submittedAt && formatTimestamp(evaluation.submittedAt)],
-    [exportWords.acknowledged, evaluation.acknowledgedAt && formatTimestamp(evaluation.acknowledgedAt)],
-    [exportWords.comment, evaluation.apprenticeComment],
-  ]);
-
 function personFacts({ person, mutedNotices, contactFor }: PersonData, language: Language): PdfBlock {
   return factsIn(language, [
     [exportWords.role, roleWords[person.role][language]],
@@ -133,11 +119,11 @@ export function exportBlocks(data: PersonData, files: readonly ExportedFile[], l
     ]),
     ...section(exportWords.evaluations, data.evaluations, (evaluation) => [
       { subheading: `${formatDate(evaluation.dueDate)} · ${evaluation.apprenticeName} · ${evaluation.companyName}` },
-      evaluationFacts(evaluation, language),
+      ...evaluationBlocks(evaluation, language),
     ]),
     ...section(exportWords.earlierEvaluations, data.earlierEvaluations, (version) => [
       replaced(version.reopenedAt),
-      evaluationFacts(version, language),
+      ...evaluationBlocks(version, language),
     ]),
     ...section(dataKinds.self_assessments, data.selfAssessments, (written) => [
       { subheading: formatTimestamp(written.updatedAt) },
