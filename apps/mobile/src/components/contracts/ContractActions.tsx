@@ -29,6 +29,7 @@ export function ContractActions({ contract }: { contract: Contract }) {
   const { status } = contract;
   const asksToActivate = !!useLocalSearchParams<{ activate?: string }>().activate && status === 'draft';
   const [open, setOpen] = useState<(typeof actions)[number] | undefined>(asksToActivate ? actions[0] : undefined);
+  const Ask = open?.Ask;
 
   const discard = async () => {
     const question = { title: t('contracts.discard.title'), message: t('contracts.discard.message') };
@@ -59,7 +60,7 @@ export function ContractActions({ contract }: { contract: Contract }) {
           )}
         </Inline>
       )}
-      {open && <open.Ask contract={contract} onClose={() => setOpen(undefined)} />}
+      {Ask && <Ask contract={contract} onClose={() => setOpen(undefined)} />}
     </>
   );
 }

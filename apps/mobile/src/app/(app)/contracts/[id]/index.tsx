@@ -43,8 +43,8 @@ export default function ContractScreen() {
       <QueryGate query={contract}>
         {(loaded) => (
           <>
-            <Shortcuts contract={loaded} isAdmin={isAdmin} />
             <ContractOverview contract={loaded} />
+            <Shortcuts contract={loaded} isAdmin={isAdmin} />
             <ContractHistory contract={loaded} />
           </>
         )}
