@@ -72,7 +72,11 @@ test('a message that cannot be sent keeps its text, and a retry sends it once', 
   await page.route('**/api/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await expect(async () => {
     await send.click();
-    await expect(box).toHaveValue('', { timeout: 500 });
+    await expect.poll(sentBodies, { timeout: 2000 }).toHaveLength(1);
   }).toPass();
+  await page.reload();
+  await expect(box).toHaveValue('Kan jeg ta fri?');
+  await send.click();
+  await expect(box).toHaveValue('');
   expect(await sentBodies()).toEqual(['Kan jeg ta fri?']);
 });

@@ -35,7 +35,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
       onSent();
     },
   });
-  const attemptId = useAttemptId(form.control);
+  const attemptId = useAttemptId(form.control, `message-attempt:${threadId}`);
   useKeptForm(form, `message:${threadId}`);
   const imageUrl = useWatch({ control: form.control, name: 'imageUrl' });
 
