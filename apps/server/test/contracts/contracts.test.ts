@@ -1,4 +1,11 @@
-import { attentionApi, contractPreviewsApi, contractsApi as api, evaluationsApi, historyApi } from '@laeretid/domain';
+import {
+  attentionApi,
+  contractPreviewsApi,
+  contractsApi as api,
+  deletionApi,
+  evaluationsApi,
+  historyApi,
+} from '@laeretid/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { fillAndSubmit, openOffice, sheetsOf, startTestServer, type TestOffice, type TestServer } from '../support';
 
@@ -162,4 +169,15 @@ test('Needs attention finds each group, and pages through a long one', async () 
   const { nextCursor } = await office.admin.call(attentionApi.list, { query });
   const rest = await office.admin.call(attentionApi.list, { query: { ...query, cursor: nextCursor ?? '' } });
   expect(rest.items).toMatchObject([{ name: 'D' }]);
+});
+
+test("a deleted apprentice's contract needs attention until it is ended", async () => {
+  const { contract, apprentice } = await office.addApprenticeship();
+  const { id } = await apprentice.call(deletionApi.create, { body: {} });
+  await office.admin.call(deletionApi.approve, { id, body: {} });
+  expect((await office.admin.call(attentionApi.overview)).groups).toMatchObject([
+    { group: 'apprenticeDeleted', items: [{ id: contract.id, name: 'Deleted user' }] },
+  ]);
+  await office.admin.call(api.complete, { id: contract.id, body: {} });
+  expect((await office.admin.call(attentionApi.overview)).groups).toEqual([]);
 });
