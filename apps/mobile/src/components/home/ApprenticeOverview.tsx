@@ -1,4 +1,5 @@
 import { formatDate, isRunning, type HomeContract } from '@laeretid/domain';
+import { SelfAssessmentPrompt } from '@/components/evaluations/SelfAssessmentPrompt';
 import { ActionButton, Blank, ButtonGroup, Columns, CounterTile, Panel, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { ContractCard } from './ContractCard';
@@ -33,6 +34,7 @@ export function ApprenticeOverview({
           <Blank icon="contract" title={t('home.noContract.title')} message={t('home.noContract.message')} />
         </Panel>
       )}
+      {contract && isRunning(contract.status) && <SelfAssessmentPrompt contractId={contract.id} />}
       <Columns min={150} gap="md">
         {contract?.nextEvaluation && (
           <CounterTile
