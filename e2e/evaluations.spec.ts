@@ -1,5 +1,5 @@
 import { addDays, addMonths, evaluationsApi, homeApi, todayInOslo } from '@laeretid/domain';
-import { expect, fillAndSubmit, test } from './support';
+import { allRatings, expect, fillAndSubmit, test } from './support';
 
 test('acceptance 4: incomplete submit', async ({ office, openAs }) => {
   const { contact, contract } = await office.addApprenticeship();
@@ -94,4 +94,30 @@ test('the company sees the self-assessment, and the office moves, adds and reope
   await dialog.getByRole('textbox', { name: 'Due date' }).fill('01.05.2026');
   await dialog.getByRole('button', { name: 'Save' }).click();
   await expect(desk.getByText('Extra evaluation, period 2')).toBeVisible();
+});
+
+test('offline a draft waits and Submit fails, and a refused draft opens as a conflict', async ({ office, openAs }) => {
+  const { contact, contract } = await office.addApprenticeship();
+  const [{ id, updatedAt: first }] = await office.evaluationsOf(contract);
+  const { updatedAt } = await contact.call(evaluationsApi.saveDraft, {
+    id,
+    body: { updatedAt: first, ratings: allRatings },
+  });
+  const page = await openAs(contact, `/evaluations/${id}`, { width: 390 });
+  await page.getByLabel('Summary').fill('Fra kjelleren');
+  await page.getByLabel('Agreed goals').fill('x'.repeat(1_900));
+  await expect(page.getByText('100 characters left')).toBeVisible();
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await expect(page.getByText('You are offline — try again when connected.')).toBeVisible();
+
+  await office.admin.call(evaluationsApi.saveDraft, { id, body: { updatedAt, summary: 'Fra kontoret' } });
+  await page.context().setOffline(false);
+  const choice = page.getByRole('radiogroup', { name: 'Summary' });
+  await expect(choice).toContainText('Fra kjelleren');
+  await choice.getByText('Fra kontoret').click();
+  await page.getByRole('button', { name: 'Continue with these' }).click();
+  await expect(page.getByRole('textbox', { name: 'Summary' })).toHaveValue('Fra kontoret');
 });
