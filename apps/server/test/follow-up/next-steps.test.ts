@@ -1,4 +1,4 @@
-import { addDays, contractsApi, followUpApi } from '@laeretid/domain';
+import { addDays, contractsApi, followUpApi, peopleApi } from '@laeretid/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { openOffice, startTestServer, type TestServer, type User } from '../support';
 import { noticesOf, writeNote } from './support';
@@ -51,6 +51,19 @@ test('a step sends one notice when it is due, unless it is closed by then', asyn
     server.setClock(day);
     await server.runDailyJob();
     expect(await noticesOf(contact, 'next_step_due')).toMatchObject([{ recordId: due.id }]);
+  }
+});
+
+test('the office hears of a due step whose responsible person has been deactivated', async () => {
+  const { office, admin, company, contact, contract } = await setUp();
+  const orphaned = await writeNote(admin, contract, { nextStep: stepFor(contact) });
+  await writeNote(admin, contract, { nextStep: stepFor(await office.addContact(company)) });
+  await admin.call(peopleApi.deactivate, { id: contact.id });
+
+  for (const day of ['2026-03-12', '2026-03-13']) {
+    server.setClock(day);
+    await server.runDailyJob();
+    expect(await noticesOf(admin, 'next_step_due')).toMatchObject([{ recordId: orphaned.id }]);
   }
 });
 
