@@ -4,13 +4,14 @@ import {
   participantsProblem,
   refuse,
   refuseField,
+  runningStatuses,
   type Message,
   type MessageInput,
   type OpenedThread,
   type ThreadInput,
 } from '@laeretid/domain';
 import { newId, type Writing } from '../core';
-import { insertAll } from '../database';
+import { insertAll, isAnyOf } from '../database';
 import { attachFile } from '../files/attach';
 import { notify } from '../notices/notify';
 import { getMessage, getThread, mayWriteTo, participantsOf, reachablePeople } from './queries';
@@ -78,7 +79,14 @@ export async function startThread(
   const otherIds = [...new Set(participantIds)].filter((personId) => personId !== actor.id);
   if (otherIds.length === 0) refuseField('participantIds', 'no_recipient');
   const others = await reachablePeople(context).select(['role', 'orgId']).where('persons.id', 'in', otherIds).execute();
-  const problem = others.length < otherIds.length ? 'unknown_recipient' : participantsProblem([actor, ...others]);
+  if (others.length < otherIds.length) refuseField('participantIds', 'unknown_recipient');
+  const running = await context
+    .see('contracts')
+    .select('contracts.companyId')
+    .where('contracts.apprenticeId', 'in', [actor.id, ...otherIds])
+    .where(isAnyOf('contracts.status', runningStatuses))
+    .executeTakeFirst();
+  const problem = participantsProblem([actor, ...others], running?.companyId);
   if (problem) refuseField('participantIds', problem);
 
   const arrival = newId();

@@ -12,6 +12,7 @@ import {
 } from '@laeretid/domain';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { writeNote } from '../follow-up/support';
 import { openOffice, startTestServer, type TestServer, type User } from '../support';
 
 let server: TestServer;
@@ -28,6 +29,10 @@ const start = (starter: User, ...others: User[]) =>
 const say = (sender: User, thread: { id: string }, input: Partial<MessageInput> = {}) =>
   sender.call(messagesApi.send, { body: { threadId: thread.id, body: 'Hei', ...input } });
 const unread = async (user: User) => (await user.call(homeApi.get)).unreadMessages;
+const redSquare = () =>
+  sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
 const offered = async (user: User) => (await user.call(threadsApi.participants)).items.map(({ id }) => id).sort();
 
 test('one may start a thread with the people one can see, one apprentice and one company at most', async () => {
@@ -43,6 +48,8 @@ test('one may start a thread with the people one can see, one apprentice and one
   }
   await expect(start(admin, apprentice, other.apprentice)).rejects.toThrow('one_apprentice_only');
   await expect(start(admin, contact, other.contact)).rejects.toThrow('one_company_only');
+  await expect(start(admin, apprentice, other.contact)).rejects.toThrow('not_at_company');
+  expect((await start(admin, apprentice, contact)).participantIds).toHaveLength(3);
   await expect(start(admin, admin)).rejects.toThrow('no_recipient');
   expect((await start(apprentice, contact, contact, apprentice)).participantIds).toEqual([apprentice.id, contact.id]);
 });
@@ -126,12 +133,19 @@ test('a message holds up to 4,000 characters and an image, which only the thread
 
   const pdf = await apprentice.call(filesApi.upload, { file: { name: 'a.pdf', bytes: '%PDF-1.4\n text' } });
   await expect(say(apprentice, thread, { imageUrl: pdf.url })).rejects.toThrow('415');
-  const bytes = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
+  const bytes = await redSquare();
   const { url } = await apprentice.call(filesApi.upload, { file: { name: 'a.png', bytes } });
   expect((await say(apprentice, thread, { body: '', imageUrl: url })).imageUrl).toBe(url);
   const colleague = await office.addContact(company);
   expect((await contact.send(filesApi.get, { id: fileIdOf(url) })).status).toBe(200);
   expect((await colleague.send(filesApi.get, { id: fileIdOf(url) })).status).toBe(404);
+});
+
+test("a message that is given a note's id cannot take the note's file", async () => {
+  const { admin, contact, apprentice, contract } = await setUp();
+  const bytes = await redSquare();
+  const { url } = await admin.call(filesApi.upload, { file: { name: 'a.png', bytes } });
+  const { id } = await writeNote(admin, contract, { attachmentUrl: url });
+  await expect(say(contact, await start(contact, apprentice), { id, imageUrl: url })).rejects.toThrow('unknown_file');
+  expect((await apprentice.send(filesApi.get, { id: fileIdOf(url) })).status).toBe(404);
 });

@@ -12,6 +12,10 @@ export const messageProblems = {
     en: 'A thread holds the contacts of at most one company.',
     nb: 'En samtale kan ha kontaktpersoner fra høyst én bedrift.',
   },
+  not_at_company: {
+    en: 'The apprentice has no running contract at this company, so they cannot share a thread.',
+    nb: 'Lærlingen har ingen løpende lærekontrakt i denne bedriften, så de kan ikke være med i samme samtale.',
+  },
   thread_closed: {
     en: 'You can no longer write to the people in this thread. Start a new one.',
     nb: 'Du kan ikke lenger skrive til deltakerne i denne samtalen. Start en ny.',
