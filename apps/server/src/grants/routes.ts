@@ -43,9 +43,9 @@ export const grantRoutes: Route[] = [
 
   reads(grantSharesApi.list, (context, { query }) => listShares(context, query)),
   reads(grantSharesApi.get, (context, { id }) => getShare(context, id)),
-  writes(grantSharesApi.create, (context, { body }) => createShare(context, body)),
-  writes(grantSharesApi.update, (context, { id, body }) => updateShare(context, id, body)),
-  writes(grantSharesApi.remove, (context, { id }) => removeShare(context, id)),
+  offThread(writes(grantSharesApi.create, (context, { body }) => createShare(context, body))),
+  offThread(writes(grantSharesApi.update, (context, { id, body }) => updateShare(context, id, body))),
+  offThread(writes(grantSharesApi.remove, (context, { id }) => removeShare(context, id))),
   reads(grantSharesApi.statements, (context, { query }) => listStatements(context, query)),
   offThread(reads(grantSharesApi.document, (context, { id, query }) => statementDocument(context, id, query))),
 ];

@@ -1,5 +1,7 @@
 import {
   assertFresh,
+  changesBetween,
+  firstShareChange,
   nextUpdatedAt,
   refuseField,
   withChanges,
@@ -12,6 +14,7 @@ import {
 import { sql } from 'kysely';
 import { newId, notFound, type Reading, type Writing } from '../core';
 import { fetchPage } from '../database';
+import { recordHistory } from '../history/record';
 
 const sharesOf = ({ see }: Reading) =>
   see('grantShares')
@@ -52,13 +55,36 @@ async function checkedColumns(
   return { companyId, validFrom, sharePct };
 }
 
+/** Makes a change to the shares, and writes it in the history of each contract that it reaches. */
+async function changeShares(context: Writing, statement: { execute(): Promise<unknown> }): Promise<void> {
+  const shares = context.see('grantShares').selectAll();
+  const before = await shares.execute();
+  await statement.execute();
+  const after = await shares.execute();
+  const contracts = await context
+    .see('contracts')
+    .select(['id', 'companyId', 'startDate', (eb) => eb.fn.coalesce('lastDay', 'endDate').as('endDate')])
+    .where('activatedAt', 'is not', null)
+    .execute();
+  await recordHistory(
+    context,
+    contracts.flatMap((contract) => {
+      const change = firstShareChange(before, after, contract);
+      if (!change) return [];
+      const changes = changesBetween(
+        { grantSharePct: change.from },
+        { grantFrom: change.day, grantSharePct: change.to },
+      );
+      return [{ action: 'grant_share_changed' as const, contractId: contract.id, changes }];
+    }),
+  );
+}
+
 export async function createShare(context: Writing, input: GrantShareInput): Promise<GrantShare> {
   const id = newId();
   const columns = await checkedColumns(context, id, input);
-  await context.db
-    .insertInto('grantShares')
-    .values({ id, officeId: context.officeId, ...columns, updatedAt: context.now })
-    .execute();
+  const row = { id, officeId: context.officeId, ...columns, updatedAt: context.now };
+  await changeShares(context, context.db.insertInto('grantShares').values(row));
   return getShare(context, id);
 }
 
@@ -70,16 +96,13 @@ export async function updateShare(
   const before = await getShare(context, id);
   assertFresh(before, updatedAt);
   const columns = await checkedColumns(context, id, withChanges(before, changes));
-  await context.db
-    .updateTable('grantShares')
-    .set({ ...columns, updatedAt: nextUpdatedAt(before, context.now) })
-    .where('id', '=', id)
-    .execute();
+  const row = { ...columns, updatedAt: nextUpdatedAt(before, context.now) };
+  await changeShares(context, context.db.updateTable('grantShares').set(row).where('id', '=', id));
   return getShare(context, id);
 }
 
 export async function removeShare(context: Writing, id: string): Promise<Record<string, never>> {
   await getShare(context, id);
-  await context.db.deleteFrom('grantShares').where('id', '=', id).execute();
+  await changeShares(context, context.db.deleteFrom('grantShares').where('id', '=', id));
   return {};
 }

@@ -6,8 +6,10 @@ import {
   grantSharesApi,
   grantSummaryApi,
   type Endpoint,
+  type GrantShareInput,
 } from '@laeretid/domain';
 import { expect, test } from 'vitest';
+import { erase } from '../deletion/support';
 import { sheetsOf, textOfPdf } from '../support';
 import { claimAll, grantHistoryOf, periodOf, spring, useGrantOffices } from './support';
 
@@ -131,6 +133,47 @@ test("a statement splits what was received by the share in force, the company's 
   expect(await textOfPdf(await admin.call(grantSharesApi.document, document('pdf')))).toMatch(/29\s000,01/);
   const [sheet] = await sheetsOf(await admin.call(grantSharesApi.document, document('xlsx')));
   expect(sheet?.data.at(-1)?.slice(-4)).toEqual([50000.01, null, 29000.01, 21000]);
+});
+
+test('a change of share is in the history of each contract that it reaches', async () => {
+  const { office, admin } = await open();
+  const [own, other] = [await office.addApprenticeship(), await office.addApprenticeship()];
+  const ended = await office.addApprenticeship({ startDate: '2023-01-01', endDate: '2024-12-31' });
+  const share = (body: GrantShareInput) => admin.call(grantSharesApi.create, { body });
+  const override = await share({ companyId: own.company.id, validFrom: '2025-01-01', sharePct: 70 });
+  const { id, updatedAt } = await share({ validFrom: '2026-01-01', sharePct: 50 });
+  await admin.call(grantSharesApi.update, { id, body: { updatedAt, sharePct: 55 } });
+  await admin.call(grantSharesApi.remove, { id: override.id });
+
+  const steps = async ({ contract }: typeof own) =>
+    (await grantHistoryOf(admin, contract)).map(({ changes: [day, pct] }) => [day.to, pct.from, pct.to]);
+  expect(await steps(own)).toEqual([
+    ['2025-08-01', null, 70],
+    ['2025-08-01', 70, null],
+  ]);
+  expect(await steps(other)).toEqual([
+    ['2026-01-01', null, 50],
+    ['2026-01-01', 50, 55],
+  ]);
+  expect(await steps(ended)).toEqual([]);
+});
+
+test("a deleted apprentice's running contract is flagged in the claim run, and still claimed", async () => {
+  const { office, admin } = await open();
+  const { apprentice, contract } = await office.addApprenticeship();
+  await office.addApprenticeship({}, { apprentice: 'Åse Lie' });
+  await erase(admin, apprentice);
+
+  const preview = await admin.call(grantClaimsApi.preview, { query: spring });
+  expect(preview).toMatchObject({ contracts: 2, deletedApprentices: 1 });
+  const flagged = await admin.call(grantClaimsApi.review, { query: { ...spring, only: 'deletedApprentices' } });
+  expect(flagged.items).toMatchObject([{ id: contract.id, apprenticeName: 'Deleted user', apprenticeDeleted: true }]);
+
+  const { id, amountNok } = await claimAll(admin);
+  expect(amountNok).toBe('120000.00');
+  const text = await textOfPdf(await admin.call(grantClaimsApi.document, { id, query: { format: 'pdf' } }));
+  expect(text).toContain('Åse Lie');
+  expect(text).not.toContain('Solberg');
 });
 
 test("only the office's own administrators reach its grants", async () => {
