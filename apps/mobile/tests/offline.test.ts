@@ -1,8 +1,10 @@
-import type { Person } from '@laeretid/domain';
+import { network } from './fakeNetwork';
+import { contractsApi, type Person } from '@laeretid/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { launchCameraAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { queryClient, useSession } from '@/services/api';
+import { readAhead, readKey } from '@/services/api/reading';
 import { restoreCache } from '@/services/api/storedCache';
 import { pickPhoto } from '@/services/files';
 
@@ -33,4 +35,26 @@ test('the stored cache keeps the newest answers within its bound, for their owne
   await restoreCache('kari');
   expect(queryClient.getQueryData(['/contracts/:id', { id: 5000 }])).toBeDefined();
   expect(queryClient.getQueryData(['/contracts/:id', { id: 1 }])).toBeUndefined();
+});
+
+test.each([
+  [403, 'forbidden', false],
+  [404, 'not_found', false],
+  [503, 'server_fault', true],
+])('after a %i (%s), the cached record is kept: %s', async (status, code, isKept) => {
+  jest.useFakeTimers();
+  const server = 'https://kontor.example';
+  useSession.setState({ server, token: `token-${status}`, person: { id: 'geir' } as Person });
+  const answer = async (reply: { status?: number; data: unknown }) => {
+    network.answers = { [`GET ${server}/api/contracts/first`]: reply };
+    await queryClient.invalidateQueries();
+    void readAhead(contractsApi.get, { id: 'first' }).catch(() => {});
+    await jest.advanceTimersByTimeAsync(3_000);
+    return {
+      inMemory: queryClient.getQueryData(readKey(contractsApi.get, { id: 'first' })) !== undefined,
+      stored: (await AsyncStorage.getItem('laeretid.cache'))?.includes('Emma Solberg'),
+    };
+  };
+  expect(await answer({ data: { apprenticeName: 'Emma Solberg' } })).toEqual({ inMemory: true, stored: true });
+  expect(await answer({ status, data: { code, message: '' } })).toEqual({ inMemory: isKept, stored: isKept });
 });

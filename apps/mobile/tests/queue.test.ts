@@ -7,10 +7,11 @@ import { endSession, useSession } from '@/services/api';
 import { keepText, keptText, queueNote, useQueue } from '@/services/offline';
 import { sendQueue, showQueue } from '@/services/offline/sending';
 import { loadTypedText } from '@/services/offline/typedText';
+import firstFormat from './queue-format-1.json';
 
 const server = 'https://kontor.example';
 const settled = () => new Promise((resolve) => setTimeout(resolve, 20));
-const copy = () => new File(new Directory(Paths.document, 'queue', 'geir'), 'note-1');
+const copy = (id = 'note-1') => new File(new Directory(Paths.document, 'queue', 'geir'), id);
 const posts = () => network.requests.filter(({ url }) => url === '/api/follow-up-notes');
 
 async function signInAs(id: string) {
@@ -69,6 +70,26 @@ test('an upload that the server has cleared is uploaded again', async () => {
   await sendQueue();
   expect(network.requests.filter(({ url }) => url === '/api/files')).toHaveLength(2);
   expect(useQueue.getState().items).toEqual([]);
+});
+
+// A phone may hold these through any later release, so never edit the fixture. A new format gets a new one.
+test('a queue stored in the first format is sent, with its attachments', async () => {
+  await AsyncStorage.clear();
+  for (const item of firstFormat) await AsyncStorage.setItem(item.key, JSON.stringify(item));
+  copy('note-2').create();
+  copy('note-2').write('pixels');
+  network.answers[`PUT ${server}/api/evaluations/first`] = { data: { updatedAt: '2026-01-15T09:00:00.000Z' } };
+  await sendQueue();
+
+  const [upload, ...writes] = network.requests;
+  expect(upload?.url).toBe('/api/files');
+  expect(writes.map(({ data }) => JSON.parse(data))).toMatchObject([
+    { id: 'note-2', text: 'Med bilde', attachmentUrl: '/api/files/new' },
+    { id: 'note-3', text: 'Lastet opp', attachmentUrl: '/api/files/earlier' },
+    { summary: 'Fra kjelleren', ratings: { safety: 3 }, updatedAt: '2026-01-14T09:00:00.000Z' },
+  ]);
+  expect(useQueue.getState().items).toMatchObject([{ id: 'note-4', body: { text: 'Avvist' } }]);
+  expect(copy('note-2').exists).toBe(false);
 });
 
 test.each([[['left']], [['revoked']], [['expired', 'left']]] as const)(
