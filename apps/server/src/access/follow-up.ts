@@ -1,5 +1,5 @@
-import { runningStatuses } from '@laeretid/domain';
 import { sql } from 'kysely';
+import { contractRuns } from '../contracts/conditions';
 import { isAnyOf, type Db } from '../database';
 import { officeAdminsOnly, type Actor } from './actor';
 import { visibleContractIds, visibleContracts } from './contracts';
@@ -30,7 +30,7 @@ function silences(db: Db, actor: Actor, today: string) {
   const since = sql<string>`coalesce(contacts."lastContact", contracts."startDate")`;
   return visibleContracts(db, actor)
     .leftJoin(contacts.as('contacts'), 'contacts.contractId', 'contracts.id')
-    .where(isAnyOf('contracts.status', runningStatuses))
+    .where(contractRuns)
     .select(['contracts.id', 'contracts.companyId', 'contacts.lastContact', since.as('since')]);
 }
 

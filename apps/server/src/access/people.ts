@@ -1,5 +1,7 @@
-import { runningStatuses, type Person } from '@laeretid/domain';
-import { isAnyOf, type Db } from '../database';
+import { type Person } from '@laeretid/domain';
+import { contractRuns } from '../contracts/conditions';
+import { type Db } from '../database';
+import { personHasAccess } from '../people/conditions';
 import type { Actor } from './actor';
 import { visibleContracts } from './contracts';
 
@@ -8,7 +10,7 @@ function visiblePersons(db: Db, actor: Actor) {
   if (actor.role === 'admin') return persons.where('persons.officeId', '=', actor.officeId);
 
   const ids = persons.select('persons.id');
-  const running = visibleContracts(db, actor).where(isAnyOf('contracts.status', runningStatuses));
+  const running = visibleContracts(db, actor).where(contractRuns);
   const administrators = ids.where('persons.orgId', '=', actor.officeId).where('persons.role', '=', 'admin');
   const known =
     actor.role === 'company_contact'
@@ -18,10 +20,7 @@ function visiblePersons(db: Db, actor: Actor) {
       : administrators
           .unionAll(ids.where('persons.id', '=', actor.id))
           .unionAll(ids.where('persons.orgId', 'in', running.select('contracts.companyId')));
-  return persons
-    .where('persons.id', 'in', known)
-    .where('persons.status', '!=', 'deleted')
-    .where('persons.deactivatedAt', 'is', null);
+  return persons.where('persons.id', 'in', known).where(personHasAccess);
 }
 
 function visibleOrganisations(db: Db, actor: Actor) {
@@ -30,7 +29,7 @@ function visibleOrganisations(db: Db, actor: Actor) {
     .where('organisations.officeId', '=', actor.officeId)
     .where('organisations.deletedAt', 'is', null);
   if (actor.role === 'admin') return organisations;
-  const running = visibleContracts(db, actor).where(isAnyOf('contracts.status', runningStatuses));
+  const running = visibleContracts(db, actor).where(contractRuns);
   return organisations.where((eb) =>
     eb.or([
       eb('organisations.id', 'in', [actor.officeId, actor.orgId]),

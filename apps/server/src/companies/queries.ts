@@ -1,14 +1,14 @@
 import {
   normaliseOrgNumber,
-  runningStatuses,
   type CompanyListing,
   type Organisation,
   type Page,
   type PageQuery,
 } from '@laeretid/domain';
 import { sql } from 'kysely';
+import { contractRuns } from '../contracts/conditions';
 import { notFound, type Reading } from '../core';
-import { containsText, fetchPage, isAnyOf } from '../database';
+import { containsText, fetchPage } from '../database';
 import type { OrganisationRow } from './tables';
 
 export function toOrganisation(row: OrganisationRow): Organisation {
@@ -45,7 +45,7 @@ export function listCompanies(
         .selectFrom('contracts')
         .select(sql<number>`count(*)`.as('count'))
         .whereRef('contracts.companyId', '=', 'organisations.id')
-        .where(isAnyOf('contracts.status', runningStatuses))
+        .where(contractRuns)
         .as('runningContracts'),
     );
   if (q) {

@@ -5,23 +5,18 @@ import {
   completed,
   refuse,
   resumed,
-  runningStatuses,
   successorTerms,
   suspended,
   type CompanyChange,
   type Contract,
-  type IsoDate,
+  type Dated,
   type Resumption,
 } from '@laeretid/domain';
 import type { Writing } from '../core';
-import { isAnyOf } from '../database';
+import { contractRuns } from './conditions';
 import { namesOfParties, newDraft, takeReferences } from './drafting';
 import { getContract } from './queries';
 import { insertContracts, saveContract } from './store';
-
-interface Dated {
-  date?: IsoDate | null;
-}
 
 export async function activateContract(context: Writing, id: string): Promise<Contract> {
   const before = await getContract(context, id);
@@ -31,7 +26,7 @@ export async function activateContract(context: Writing, id: string): Promise<Co
     .see('contracts')
     .select('contracts.id')
     .where('contracts.apprenticeId', '=', before.apprenticeId)
-    .where(isAnyOf('contracts.status', runningStatuses))
+    .where(contractRuns)
     .executeTakeFirst();
   if (running) refuse('already_has_active_contract');
   return saveContract(context, before, after, { action: 'contract_activated' });

@@ -2,7 +2,6 @@ import {
   addDays,
   attentionGroups,
   attentionThresholds as thresholds,
-  runningStatuses,
   todayInOslo,
   tradeTestEndDates,
   tradeTestRegistrationDue,
@@ -18,6 +17,7 @@ import { visibleCompanies } from '../companies/queries';
 import type { Reading } from '../core';
 import { countRows, fetchPage, isAnyOf } from '../database';
 import { filteredEvaluations } from '../evaluations/queries';
+import { contractRuns } from './conditions';
 
 /** Counting needs no names, so a large group is joined to them only for the page that is shown. */
 interface Source {
@@ -25,7 +25,7 @@ interface Source {
   page(query: PageQuery): Promise<Page<AttentionItem>>;
 }
 
-const running = ({ see }: Reading) => see('contracts').where(isAnyOf('contracts.status', runningStatuses));
+const running = ({ see }: Reading) => see('contracts').where(contractRuns);
 
 function contractsBy(
   contracts: ReturnType<typeof running>,

@@ -1,6 +1,5 @@
 import {
   fillIn,
-  runningStatuses,
   type DeletionApproval,
   type DeletionRequest,
   type ErasureReceipt,
@@ -9,9 +8,10 @@ import {
 } from '@laeretid/domain';
 import type { Actor } from '../access';
 import { cancelContract } from '../contracts/actions';
+import { contractRuns } from '../contracts/conditions';
 import { contractsWithNames } from '../contracts/queries';
 import { readAs, writeAs, type Services, type Writing } from '../core';
-import { isAnyOf, type Db } from '../database';
+import { type Db } from '../database';
 import { sendUnstored } from '../mail/mailer';
 import { assertNotLastAdministrator } from '../people/deactivation';
 import { getPerson } from '../people/queries';
@@ -28,7 +28,7 @@ export async function carryOutRequest(context: Writing, id: string, { endContrac
   await assertNotLastAdministrator(context, person);
   const running = await contractsWithNames(context)
     .where('contracts.apprenticeId', '=', person.id)
-    .where(isAnyOf('contracts.status', runningStatuses))
+    .where(contractRuns)
     .executeTakeFirst();
   if (running && endContract) await cancelContract(context, running.id, endContract);
 

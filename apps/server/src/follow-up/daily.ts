@@ -1,6 +1,6 @@
-import { hasLostAccess, runningStatuses } from '@laeretid/domain';
+import { hasLostAccess } from '@laeretid/domain';
+import { contractRuns } from '../contracts/conditions';
 import type { Change } from '../core';
-import { isAnyOf } from '../database';
 import { notify } from '../notices/notify';
 import { loadRecipients } from '../notices/recipients';
 import { hasOpenStep } from './closing';
@@ -21,7 +21,7 @@ export async function remindOfNextSteps(change: Change, noteId?: string): Promis
     .select((eb) => ['notes.id as recordId', 'notes.contractId', eb.ref('stepDate').$notNull().as('occasion')])
     .where('stepDate', '<=', today)
     .where(hasOpenStep(officeNotes))
-    .where(isAnyOf('contracts.status', runningStatuses))
+    .where(contractRuns)
     .$if(noteId !== undefined, (notes) => notes.where('notes.id', '=', noteId ?? ''))
     .execute();
   const recipients = due.some(hasLostAccess) ? await loadRecipients(change) : undefined;

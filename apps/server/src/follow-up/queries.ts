@@ -12,6 +12,7 @@ import {
 import { getContract } from '../contracts/queries';
 import { notFound, type Reading } from '../core';
 import { containsText, fetchPage } from '../database';
+import { personHasAccess } from '../people/conditions';
 import { isFollowedUp } from './closing';
 import type { NoteContentRow } from './tables';
 
@@ -125,8 +126,7 @@ interface Parties {
 export const peopleOnContract = ({ see }: Reading, { officeId, companyId, apprenticeId, activatedAt }: Parties) =>
   see('persons')
     .select(['persons.id', 'persons.name', 'persons.role', 'persons.sortKey'])
-    .where('persons.status', '!=', 'deleted')
-    .where('persons.deactivatedAt', 'is', null)
+    .where(personHasAccess)
     .where((eb) =>
       eb.or([
         eb.and([eb('persons.orgId', '=', officeId), eb('persons.role', '=', 'admin')]),

@@ -1,8 +1,8 @@
-import { oreToNok, type ClaimGroup, type Page, type PageQuery } from '@laeretid/domain';
+import { oreToNok, sumOf, type ClaimGroup, type Page, type PageQuery } from '@laeretid/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Reading } from '../core';
 import { containsText, fetchPage, groupBy } from '../database';
-import { sumOf, toPeriod, withNames, type NamedPeriodRow, type periodsOf } from './present';
+import { toPeriod, withNames, type NamedPeriodRow, type periodsOf } from './present';
 import { amountIn, type StatusSum } from './summary';
 
 export type Periods = ReturnType<typeof periodsOf>;

@@ -3,6 +3,7 @@ import {
   grantActionDay,
   oreToNok,
   refuse,
+  sumOf,
   type ClaimGroup,
   type ClaimInput,
   type ClaimPreview,
@@ -15,7 +16,7 @@ import { sql, type SqlBool } from 'kysely';
 import { newId, notFound, type Reading, type Writing } from '../core';
 import { pageOfGroups } from './claim-rows';
 import { getClaim, recordClaimStep } from './claims';
-import { periodsOf, sumOf } from './present';
+import { periodsOf } from './present';
 
 /** The expected periods that a selection covers, with or without a rate. */
 function isSelected({ see, actor }: Reading, { from, to, county, scheme, companyId }: ClaimSelection) {

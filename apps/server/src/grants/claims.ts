@@ -3,7 +3,9 @@ import {
   grantActionDay,
   oreToNok,
   refuse,
+  sumOf,
   type ClaimGroup,
+  type Dated,
   type GrantClaim,
   type IsoDate,
   type Page,
@@ -14,7 +16,7 @@ import { notFound, type Reading, type Writing } from '../core';
 import { fetchPage, groupBy } from '../database';
 import { recordHistory } from '../history/record';
 import { pageOfGroups, reconcile, rowsOfClaim } from './claim-rows';
-import { periodsOf, sumOf } from './present';
+import { periodsOf } from './present';
 import { statusSums } from './summary';
 import type { GrantClaimRow } from './tables';
 
@@ -110,7 +112,7 @@ export async function recordClaimStep(
   return contracts.length;
 }
 
-export async function payClaim(context: Writing, id: string, { date }: { date?: IsoDate | null }): Promise<GrantClaim> {
+export async function payClaim(context: Writing, id: string, { date }: Dated): Promise<GrantClaim> {
   const claim = await findClaim(context, id);
   const paidAt = grantActionDay(date, context.today);
   if ((await recordClaimStep(context, claim, 'grant_paid', paidAt)) === 0) refuse('claim_is_answered');

@@ -1,6 +1,6 @@
-import { oreToNok, type GrantEffect } from '@laeretid/domain';
+import { oreToNok, sumOf, type GrantEffect } from '@laeretid/domain';
 import type { Change } from '../core';
-import { hasDifference, sumOf } from './present';
+import { hasDifference } from './present';
 import { loadPeriodsOf } from './sync';
 import type { GrantPeriodRow } from './tables';
 

@@ -4,12 +4,12 @@ import {
   grantActionDay,
   nokToOre,
   refuse,
+  type Dated,
   type GrantAction,
   type GrantPeriod,
   type GrantPeriodFilter,
   type HistoryAction,
   type HistoryValues,
-  type IsoDate,
   type Nok,
   type Page,
   type PageQuery,
@@ -64,10 +64,6 @@ async function changePeriod(
   const changes = changesBetween({}, { ...stated, ...facts });
   await recordHistory(context, [{ action, contractId: period.contractId, recordId: period.id, changes, reason }]);
   return toPeriod({ ...period, ...columns });
-}
-
-interface Dated {
-  date?: IsoDate | null;
 }
 
 export async function claimPeriod(context: Writing, id: string, { date }: Dated): Promise<GrantPeriod> {

@@ -4,12 +4,6 @@ import type { GrantPeriodRow } from './tables';
 
 export const nokOrNull = (ore: Ore | null): Nok | null => (ore === null ? null : oreToNok(ore));
 
-export function sumOf<T>(items: Iterable<T>, valueOf: (item: T) => number | null): number {
-  let sum = 0;
-  for (const item of items) sum += valueOf(item) ?? 0;
-  return sum;
-}
-
 /** The amount that stands between the office and the county: the claimed one, until a difference is settled. */
 const agreedOre = ({ settledOre, amountOre }: GrantPeriodRow) => settledOre ?? amountOre ?? 0;
 

@@ -1,10 +1,18 @@
 // A rate reaches every period of its scheme, so it is applied in SQL to the days and percentages that the planner
 // stored. A property test holds the result equal to the planner's.
-import { changesBetween, nokToOre, oreToNok, yearMonthOf, type DatedRate, type RateEffect } from '@laeretid/domain';
+import {
+  changesBetween,
+  nokToOre,
+  oreToNok,
+  sumOf,
+  yearMonthOf,
+  type DatedRate,
+  type RateEffect,
+} from '@laeretid/domain';
 import { sql, type SqlBool } from 'kysely';
 import type { Reading, Writing } from '../core';
 import { recordHistory } from '../history/record';
-import { nokOrNull, sumOf } from './present';
+import { nokOrNull } from './present';
 
 export interface RateChange {
   /** The office's rates once the change is made. */

@@ -2,6 +2,7 @@ import {
   oreToNok,
   sharePctOn,
   splitGrant,
+  sumOf,
   type GrantStatement,
   type MonthRange,
   type Page,
@@ -9,7 +10,6 @@ import {
 } from '@laeretid/domain';
 import type { Reading } from '../core';
 import { groupBy } from '../database';
-import { sumOf } from './present';
 import { amountIn, atCompanies, pageOfCompanies, periodsIn } from './summary';
 
 /** The companies' claimed and paid periods in these months, each paid one with its split. */

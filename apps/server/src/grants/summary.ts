@@ -4,6 +4,7 @@ import {
   monthsAfter,
   monthsOfYear,
   oreToNok,
+  sumOf,
   yearMonthOf,
   type GrantOverview,
   type GrantStatus,
@@ -15,7 +16,7 @@ import { sql } from 'kysely';
 import { notFound, type Reading } from '../core';
 import { countRows, fetchPage, groupBy } from '../database';
 import { awaitingClaim, isUnsettled } from './counts';
-import { periodsOf, sumOf } from './present';
+import { periodsOf } from './present';
 
 /** For a query that is grouped by status. */
 export const statusSums = [

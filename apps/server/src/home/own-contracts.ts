@@ -1,7 +1,8 @@
 import { isSubmitted, runningStatuses, type HomeContract } from '@laeretid/domain';
+import { contractRuns } from '../contracts/conditions';
 import { contractsWithNames, presentContract } from '../contracts/queries';
 import type { Reading } from '../core';
-import { groupBy, isAnyOf } from '../database';
+import { groupBy } from '../database';
 
 /** A company's running contracts by name, or all of an apprentice's, the latest first. */
 export async function ownContracts(context: Reading): Promise<HomeContract[]> {
@@ -10,7 +11,7 @@ export async function ownContracts(context: Reading): Promise<HomeContract[]> {
   const [rows, dueDates, open] = await Promise.all([
     actor.role === 'apprentice'
       ? contracts.orderBy('contracts.startDate', 'desc').execute()
-      : contracts.where(isAnyOf('contracts.status', runningStatuses)).orderBy('contracts.sortKey').execute(),
+      : contracts.where(contractRuns).orderBy('contracts.sortKey').execute(),
     see('next_due_dates').selectAll().execute(),
     see('evaluations')
       .select(['id', 'contractId', 'periodNo', 'dueDate', 'status'])

@@ -1,24 +1,15 @@
-import {
-  edited,
-  handoverFields,
-  refuseField,
-  runningStatuses,
-  type HandoverDate,
-  type HandoverMove,
-} from '@laeretid/domain';
+import { edited, handoverFields, refuseField, type HandoverDate, type HandoverMove } from '@laeretid/domain';
+import { contractRuns } from '../contracts/conditions';
 import { contractsWithNames, toContract } from '../contracts/queries';
 import { saveContract } from '../contracts/store';
 import type { Reading, Writing } from '../core';
-import { isAnyOf } from '../database';
-
-const isRunning = isAnyOf('contracts.status', runningStatuses);
 
 export async function listHandoverDates({ see }: Reading): Promise<HandoverDate[]> {
   const dates: HandoverDate[] = [];
   for (const field of handoverFields) {
     const groups = await see('contracts')
       .select((eb) => [eb.ref(field).$notNull().as('date'), eb.fn.countAll<number>().as('contracts')])
-      .where(isRunning)
+      .where(contractRuns)
       .where(field, 'is not', null)
       .groupBy(field)
       .orderBy(field, 'desc')
@@ -31,7 +22,7 @@ export async function listHandoverDates({ see }: Reading): Promise<HandoverDate[
 /** The same edit as the contract form's, on each contract. */
 export async function moveHandoverDate(context: Writing, { field, from, to = null }: HandoverMove): Promise<number> {
   if (to !== null && to >= from) refuseField('to', 'only_earlier');
-  const rows = await contractsWithNames(context).where(isRunning).where(`contracts.${field}`, '=', from).execute();
+  const rows = await contractsWithNames(context).where(contractRuns).where(`contracts.${field}`, '=', from).execute();
   for (const before of rows.map(toContract)) {
     const after = edited(before, { updatedAt: before.updatedAt, [field]: to });
     await saveContract(context, before, after, { action: 'contract_edited' });

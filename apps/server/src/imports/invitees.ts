@@ -1,6 +1,5 @@
 import {
   refuse,
-  runningStatuses,
   type Invitee,
   type InviteeFilter,
   type InviteeSelection,
@@ -11,16 +10,15 @@ import {
 import { sql } from 'kysely';
 import { invitePeople } from '../accounts/invites';
 import { visibleCompanies } from '../companies/queries';
+import { contractRuns } from '../contracts/conditions';
 import type { Reading, Writing } from '../core';
-import { containsText, countRows, fetchPage, isAnyOf } from '../database';
+import { containsText, countRows, fetchPage } from '../database';
 import { addPeople } from '../people/changes';
 
 /** Those with an account that they have never signed in to. */
 function waitingPersons({ see, now }: Reading) {
   return see('persons')
-    .leftJoin('contracts', (join) =>
-      join.onRef('contracts.apprenticeId', '=', 'persons.id').on(isAnyOf('contracts.status', runningStatuses)),
-    )
+    .leftJoin('contracts', (join) => join.onRef('contracts.apprenticeId', '=', 'persons.id').on(contractRuns))
     .leftJoin('organisations as company', (join) =>
       join
         .on((eb) => eb('company.id', '=', eb.fn.coalesce('contracts.companyId', 'persons.orgId')))

@@ -12,15 +12,13 @@ import {
 import { personAsSeenBy } from '../access';
 import { notFound, type Input, type Reading } from '../core';
 import { containsText, countRows, fetchPage, groupBy, inBatches } from '../database';
+import { personHasAccess } from '../people/conditions';
 import { personColumns } from '../people/queries';
 import type { MessageRow, ThreadRow } from './tables';
 
 /** One may write to the people one can see, while they have access. */
 export const reachablePeople = ({ see, actor }: Reading) =>
-  see('persons')
-    .where('persons.id', '!=', actor.id)
-    .where('persons.status', '!=', 'deleted')
-    .where('persons.deactivatedAt', 'is', null);
+  see('persons').where('persons.id', '!=', actor.id).where(personHasAccess);
 
 export function listRecipients(
   context: Reading,

@@ -4,14 +4,14 @@ import {
   participantsProblem,
   refuse,
   refuseField,
-  runningStatuses,
   type Message,
   type MessageInput,
   type OpenedThread,
   type ThreadInput,
 } from '@laeretid/domain';
+import { contractRuns } from '../contracts/conditions';
 import { newId, type Writing } from '../core';
-import { insertAll, isAnyOf } from '../database';
+import { insertAll } from '../database';
 import { attachFile } from '../files/attach';
 import { notify } from '../notices/notify';
 import { getMessage, getThread, mayWriteTo, participantsOf, reachablePeople } from './queries';
@@ -84,7 +84,7 @@ export async function startThread(
     .see('contracts')
     .select('contracts.companyId')
     .where('contracts.apprenticeId', 'in', [actor.id, ...otherIds])
-    .where(isAnyOf('contracts.status', runningStatuses))
+    .where(contractRuns)
     .executeTakeFirst();
   const problem = participantsProblem([actor, ...others], running?.companyId);
   if (problem) refuseField('participantIds', problem);

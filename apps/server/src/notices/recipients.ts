@@ -1,6 +1,7 @@
 import type { Role } from '@laeretid/domain';
 import type { Change } from '../core';
 import { groupBy } from '../database';
+import { personHasAccess } from '../people/conditions';
 
 interface Parties {
   companyId: string;
@@ -21,8 +22,7 @@ export async function loadRecipients({ db, officeId }: Change): Promise<Recipien
     .select(['id', 'orgId'])
     .where('officeId', '=', officeId)
     .where('role', 'in', ['admin', 'company_contact'])
-    .where('status', '!=', 'deleted')
-    .where('deactivatedAt', 'is', null)
+    .where(personHasAccess)
     .execute();
   const byOrganisation = groupBy(people, ({ orgId }) => orgId);
   const membersOf = (orgId: string) => byOrganisation.get(orgId)?.map(({ id }) => id) ?? [];

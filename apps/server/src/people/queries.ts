@@ -1,7 +1,8 @@
-import { runningStatuses, type Page, type peopleApi, type Person, type PersonListing } from '@laeretid/domain';
+import { type Page, type peopleApi, type Person, type PersonListing } from '@laeretid/domain';
 import { personAsSeenBy } from '../access';
+import { contractRuns } from '../contracts/conditions';
 import { notFound, type Input, type Reading } from '../core';
-import { containsText, fetchPage, isAnyOf } from '../database';
+import { containsText, fetchPage } from '../database';
 
 export const personColumns = [
   'persons.id',
@@ -46,7 +47,7 @@ export function listPeople(
             .$if(actor.role !== 'admin', (contracts) =>
               contracts.where('contracts.id', 'in', see('contracts').select('contracts.id')),
             )
-            .orderBy(isAnyOf('contracts.status', runningStatuses), 'desc')
+            .orderBy(contractRuns, 'desc')
             .orderBy('contracts.startDate', 'desc')
             .orderBy('contracts.id', 'desc')
             .limit(1),

@@ -27,7 +27,7 @@ export async function claimAll(admin: User, selection: ClaimSelection = spring) 
 export function useGrantOffices() {
   let server: TestServer;
   beforeAll(async () => {
-    server = await startTestServer({ today: '2026-12-01', env: { RATE_LIMIT: '100000' } });
+    server = await startTestServer({ today: '2026-12-01' });
   });
   afterAll(() => server.close());
   return async () => {

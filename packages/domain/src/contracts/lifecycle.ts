@@ -39,7 +39,8 @@ function dayOfAction(date: IsoDate | null | undefined, today: IsoDate): IsoDate 
   return date ?? today;
 }
 
-interface Dated {
+/** An action's day, which is today unless given. */
+export interface Dated {
   date?: IsoDate | null;
 }
 

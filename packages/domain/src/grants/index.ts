@@ -5,3 +5,4 @@ export * from './plan';
 export * from './schemas';
 export * from './shares';
 export * from './status';
+export * from './sums';

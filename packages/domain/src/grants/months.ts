@@ -25,7 +25,7 @@ export function halfYearOf(month: YearMonth): MonthRange {
 
 export const monthsOfYear = (year: number): MonthRange => ({ from: `${year}-01`, to: `${year}-12` });
 
-const monthNames: Record<Language, string[]> = {
+export const monthNames: Record<Language, string[]> = {
   en: 'January February March April May June July August September October November December'.split(' '),
   nb: 'januar februar mars april mai juni juli august september oktober november desember'.split(' '),
 };

@@ -4,6 +4,7 @@ import { formatNok, fractionOf, nokToOre, oreToNok, type Nok, type Ore } from '.
 import { firstDayOf, monthsAfter, yearMonthOf, type YearMonth } from './months';
 import type { GrantWorking } from './schemas';
 import type { UncoveredCause } from './status';
+import { sumOf } from './sums';
 
 /** What a contract's grants depend on. */
 export type GrantTerms = Pick<
@@ -133,7 +134,7 @@ export function skippedGrants(contracts: readonly GrantTerms[], rates: readonly 
   return {
     periods: skipped.length,
     withoutRate: skipped.filter(({ amountOre }) => amountOre === null).length,
-    amountNok: oreToNok(skipped.reduce((sum, { amountOre }) => sum + (amountOre ?? 0), 0)),
+    amountNok: oreToNok(sumOf(skipped, ({ amountOre }) => amountOre)),
     firstMonth: months[0] ?? null,
     lastMonth: months.at(-1) ?? null,
   };

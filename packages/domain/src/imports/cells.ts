@@ -1,5 +1,6 @@
 // Turns what a spreadsheet holds into what a form takes. The forms' own schemas then judge it.
 import { addDays, addMonths, formatDate, isIsoDate, parseTypedDate, toIsoDate, type IsoDate } from '../dates';
+import { monthNames } from '../grants/months';
 import type { Problem } from '../problems';
 import type { SheetCell } from './sheet';
 
@@ -30,23 +31,10 @@ export function damageIn(text: string): Problem | null {
   return /[\u0080-\u009f\ufffd]|Ã[¦¸¥†˜…©]/.test(text) ? { code: 'import_broken_letters' } : null;
 }
 
-const monthNames = [
-  'januar january',
-  'februar february',
-  'mars march',
-  'april',
-  'mai may',
-  'juni june',
-  'juli july',
-  'august',
-  'september',
-  'oktober october',
-  'november',
-  'desember december',
-];
-
 const monthNamed = (word: string) =>
-  monthNames.findIndex((names) => names.split(' ').some((name) => name.startsWith(word))) + 1;
+  Math.max(
+    ...Object.values(monthNames).map((names) => names.findIndex((name) => name.toLowerCase().startsWith(word))),
+  ) + 1;
 
 // A time in another zone may belong to another day, so only UTC midnight is dropped.
 const withoutTime = (text: string) => text.replace(/[ T](\d?\d:\d\d(:\d\d(\.\d+)?)?( ?[AP]M)?|00:00:00(\.0+)?Z)$/i, '');

@@ -13,7 +13,6 @@ const noticeSchema = z.object({
   createdAt: z.string(),
   readAt: z.string().nullable(),
 });
-export type Notice = z.output<typeof noticeSchema>;
 
 const noticeSettings = z.object({ /** The kinds that are not sent by e-mail. */ muted: z.array(noticeKind).max(100) });
 
