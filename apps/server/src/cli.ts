@@ -21,6 +21,9 @@ const usage = `Usage:\n${Object.values(commands)
   .map((command) => `  laeretid ${command.usage}`)
   .join('\n')}`;
 
+// Whatever a command writes holds personal data, so only its owner may read it.
+process.umask(0o077);
+
 const [name = '', ...args] = process.argv.slice(2);
 const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
 

@@ -14,6 +14,7 @@ export default async function runTask({ route: key, caller, input, now }: Worker
     return { reply: await route.run({ ...services, clock: () => new Date(now) }, caller, input) };
   } catch (error) {
     if (error instanceof Refusal) return { problem: error.problem, fieldProblems: error.fieldProblems };
-    throw error;
+    const { name, message, stack, code } = error as NodeJS.ErrnoException;
+    return { fault: { name, message, stack, code } };
   }
 }

@@ -1,12 +1,11 @@
 import { parseArgs } from 'node:util';
 import { issueSetupLink } from '../accounts/setup';
-import { openServices } from '../core/services';
-import { readSettings } from '../core/settings';
+import { openInstallation } from './installation';
 import { listen } from './listen';
 
 export async function run(args: string[]): Promise<void> {
   parseArgs({ args });
-  const services = await openServices(readSettings(process.env));
+  const services = await openInstallation();
   await listen(services);
   console.log(`Læretid is running at ${services.settings.publicUrl}`);
   const setupLink = await issueSetupLink(services);

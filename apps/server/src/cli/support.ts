@@ -1,10 +1,10 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { describeProblem, problemOfIssue } from '@laeretid/domain';
 import type { z } from 'zod';
+import type { Services } from '../core';
 import { OperatorError } from '../core/operator-error';
-import { openServices, type Services } from '../core/services';
-import { readSettings } from '../core/settings';
-import { migrate } from '../database/migrate';
+import { openInstallation } from './installation';
 
 /** Reads `--name value` options, each checked by the schema that the API uses for the same field. */
 export function readOptions<S extends z.ZodObject>(args: string[], schema: S): z.output<S> {
@@ -18,11 +18,16 @@ export function readOptions<S extends z.ZodObject>(args: string[], schema: S): z
   );
 }
 
-/** Opens and migrates the installation that the environment names, for the length of `work`. */
+/** The one FILE that `backup` and `restore` take. */
+export function onlyFile([file, ...others]: string[]): string {
+  if (!file || others.length > 0) throw new OperatorError('Name one archive file, such as laeretid.tar.gz.');
+  return resolve(file);
+}
+
+/** Keeps the installation open for the length of `work`. */
 export async function withInstallation(work: (services: Services) => Promise<void>): Promise<void> {
-  const services = await openServices(readSettings(process.env));
+  const services = await openInstallation();
   try {
-    await migrate(services.database);
     await work(services);
   } finally {
     await services.database.close();

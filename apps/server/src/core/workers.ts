@@ -10,8 +10,9 @@ export interface WorkerTask {
   now: number;
 }
 
-/** An error loses its class between threads, so a refusal travels as data. */
-export type WorkerOutcome = { reply: unknown } | { problem: Problem; fieldProblems?: FieldProblems };
+/** An error loses its class and its code between threads, so it travels as data. */
+export type WorkerOutcome =
+  { reply: unknown } | { problem: Problem; fieldProblems?: FieldProblems } | { fault: NodeJS.ErrnoException };
 
 export const routeKey = ({ endpoint }: Route): string => `${endpoint.method} ${endpoint.path}`;
 
@@ -34,6 +35,7 @@ export function startWorkers(services: Services, workerFile: URL): Workers {
     async run(route, caller, input) {
       const outcome = await pool.run({ route: routeKey(route), caller, input, now: services.clock().getTime() });
       if ('reply' in outcome) return outcome.reply;
+      if ('fault' in outcome) throw Object.assign(new Error(), outcome.fault);
       throw new Refusal(outcome.problem.code, outcome.problem.params, outcome.fieldProblems);
     },
     close: () => pool.close(),

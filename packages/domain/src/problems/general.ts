@@ -69,4 +69,14 @@ export const generalProblems = {
     en: 'The server is busy. Try again in a moment.',
     nb: 'Serveren er opptatt. Prøv igjen om litt.',
   },
+  database_unavailable: {
+    status: 503,
+    en: 'The server cannot reach its database. Try again in a moment.',
+    nb: 'Serveren får ikke kontakt med databasen. Prøv igjen om litt.',
+  },
+  storage_full: {
+    status: 507,
+    en: 'The server cannot save, most likely because its disk is full. Tell whoever runs it.',
+    nb: 'Serveren får ikke lagret, trolig fordi disken er full. Si fra til den som drifter den.',
+  },
 } as const satisfies Record<string, ProblemWording>;
