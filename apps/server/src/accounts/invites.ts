@@ -12,7 +12,7 @@ import { recordHistory } from '../history/record';
 import { queueMail } from '../mail/outbox';
 import { renamePerson } from '../people/rename';
 import { holderOfCode, issueCodes, withdrawCodes } from './codes';
-import { hashPassword } from './credentials';
+import { acceptNewPassword } from './new-password';
 import { beginSignIn } from './sign-ins';
 import { throttled } from './throttle';
 
@@ -94,7 +94,7 @@ export async function acceptInvite(
   { code, password, ...chosen }: { code: string; password: string; name: string; language?: Language },
 ): Promise<SignedIn> {
   const { officeId } = await checkCode(services, address, 'invite', code);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await acceptNewPassword(password);
   return changeOffice(services, { officeId }, async (change) => {
     const person = (await holderOfCode(change.db, change.now, 'invite', code)) ?? wrongCode();
     await join(change, person, { ...chosen, passwordHash });

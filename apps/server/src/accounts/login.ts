@@ -1,4 +1,4 @@
-import { hasLostAccess, refuse, type SignedIn } from '@laeretid/domain';
+import { failedTries, hasLostAccess, refuse, type SignedIn } from '@laeretid/domain';
 import { changeOffice, type Services } from '../core';
 import type { Db } from '../database';
 import { beginSignIn } from './sign-ins';
@@ -19,7 +19,7 @@ export function logIn(
   address: string,
   { email, password }: { email: string; password: string },
 ): Promise<SignedIn> {
-  return throttled(services, ['login', email, address], async () => {
+  const attempt = async () => {
     const account = await findAccount(services.database.reader, email);
     const matches = await services.credentials.passwordMatches(account?.passwordHash ?? null, password);
     if (!account || !matches) refuse('wrong_credentials');
@@ -28,5 +28,9 @@ export function logIn(
       if ((await findAccount(change.db, email))?.passwordHash !== account.passwordHash) refuse('wrong_credentials');
       return beginSignIn(change, services.credentials, account.id);
     });
-  });
+  };
+  // The second count stops one password from being tried on every account.
+  return throttled(services, ['login', email, address], () =>
+    throttled(services, ['logins', address], attempt, failedTries.acrossAccounts),
+  );
 }

@@ -5,9 +5,9 @@ import type { Db } from '../database';
 import { recordHistory } from '../history/record';
 import { queueMail } from '../mail/outbox';
 import { holderOfCode, issueCode, withdrawCodes, type IssuedCode } from './codes';
-import { hashPassword } from './credentials';
 import { checkCode } from './invites';
 import { findAccount } from './login';
+import { acceptNewPassword } from './new-password';
 import { beginSignIn } from './sign-ins';
 import { countTry, throttled } from './throttle';
 
@@ -55,7 +55,7 @@ export async function resetPassword(
   { code, password }: { code: string; password: string },
 ): Promise<SignedIn> {
   const { id, officeId } = await checkCode(services, address, 'reset', code);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await acceptNewPassword(password);
   return changeOffice(services, { officeId, actorId: id }, async (change) => {
     if (!(await holderOfCode(change.db, change.now, 'reset', code))) refuseField('code', 'invalid_code');
     await replacePassword(change.db, id, passwordHash);
@@ -78,7 +78,7 @@ export async function changePassword(
   await throttled(services, ['password', actor.id], async () => {
     if (!(await services.credentials.passwordMatches(checkedHash, currentPassword))) wrongPassword();
   });
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await acceptNewPassword(password);
   return writeAs(services, actor, async ({ db }) => {
     // A reset may have replaced the password since it was checked.
     if ((await storedHash(db)) !== checkedHash) wrongPassword();

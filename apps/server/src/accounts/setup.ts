@@ -2,8 +2,8 @@ import { refuse, type accountsApi, type SignedIn } from '@laeretid/domain';
 import { changeOffice, newId, surroundings, type Input, type Services } from '../core';
 import { createOffice } from '../offices/create';
 import { issueCode, liveCode } from './codes';
-import { hashPassword } from './credentials';
 import { join } from './invites';
+import { acceptNewPassword } from './new-password';
 import { beginSignIn } from './sign-ins';
 import { throttled } from './throttle';
 
@@ -24,7 +24,7 @@ export async function setUp(
     const code = liveCode(services.database.reader, services.clock().toISOString(), 'setup', body.code);
     if (!(await code.select('id').executeTakeFirst())) refuse('invalid_setup_code');
   });
-  const passwordHash = await hashPassword(body.password);
+  const passwordHash = await acceptNewPassword(body.password);
   return changeOffice(services, { officeId: newId() }, async (change) => {
     const used = await change.db.deleteFrom('codes').where('purpose', '=', 'setup').executeTakeFirst();
     if (used.numDeletedRows === 0n) refuse('invalid_setup_code');

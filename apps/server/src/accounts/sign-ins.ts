@@ -1,4 +1,4 @@
-import { fields, hasLostAccess, refuse, signInIdleMs, type SignedIn } from '@laeretid/domain';
+import { fields, hasLostAccess, refuse, signInIdleMs, signInLifetimeMs, type SignedIn } from '@laeretid/domain';
 import type { Actor } from '../access';
 import type { Change, Services } from '../core';
 import { precompiled, type Db } from '../database';
@@ -12,8 +12,8 @@ export async function beginSignIn({ db, now }: Change, credentials: Credentials,
   const token = `${personId}.${credentials.newSecret()}`;
   await db
     .insertInto('sign_ins')
-    .values({ id: digest(token), personId, lastUsedAt: now })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ lastUsedAt: now }))
+    .values({ id: digest(token), personId, startedAt: now, lastUsedAt: now })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ startedAt: now, lastUsedAt: now }))
     .execute();
   return {
     token,
@@ -41,7 +41,7 @@ const findSignIn = precompiled((db, { signInId }: { signInId: string }) =>
     .selectFrom('sign_ins')
     .innerJoin('persons', 'persons.id', 'sign_ins.personId')
     .innerJoin('offices', 'offices.id', 'persons.officeId')
-    .select(['persons.id', 'role', 'officeId', 'orgId', 'language', 'erasureCount', 'lastUsedAt'])
+    .select(['persons.id', 'role', 'officeId', 'orgId', 'language', 'erasureCount', 'startedAt', 'lastUsedAt'])
     .where('sign_ins.id', '=', signInId),
 );
 
@@ -51,10 +51,10 @@ export async function actorOfToken({ database, clock }: Services, token: string 
   const [found] = await findSignIn(database.reader, { signInId }, '');
   if (!found) return refuseToken(database.reader, token);
 
-  const { lastUsedAt, ...person } = found;
+  const { startedAt, lastUsedAt, ...person } = found;
   const now = clock();
   const idleMs = now.getTime() - Date.parse(lastUsedAt);
-  if (idleMs > signInIdleMs) refuse('not_signed_in');
+  if (idleMs > signInIdleMs || now.getTime() - Date.parse(startedAt) > signInLifetimeMs) refuse('not_signed_in');
   if (idleMs > RECORD_USE_EVERY_MS) {
     // Not awaited, since a read must not wait for a writer. If it fails, the next request tries again.
     database

@@ -3,7 +3,7 @@ import type { Migrations } from '../database';
 
 export interface AccountTables {
   /** `id` is the hash of the token. */
-  sign_ins: { id: string; personId: string; lastUsedAt: string };
+  sign_ins: { id: string; personId: string; startedAt: string; lastUsedAt: string };
   /** `id` is the hash of the code. A set-up code belongs to nobody. */
   codes: { id: string; purpose: CodePurpose; personId: string | null; expiresAt: string };
   /** `subject` is a hash of what was tried and from where. */
@@ -29,5 +29,9 @@ export const accountMigrations: Migrations = {
 
     create table failed_tries (id plaintext primary key, subject plaintext not null, at plaintext not null);
     create index failed_tries_by_subject on failed_tries (subject, at);
+  `,
+  '0015-sign-in-start': `
+    alter table sign_ins add column "startedAt" plaintext not null default '';
+    update sign_ins set "startedAt" = "lastUsedAt";
   `,
 };

@@ -6,7 +6,11 @@ import { digest } from './credentials';
  * Counts a try, or refuses once its subject has had too many. Returns a function that gives the try back.
  * The count is in the database, which all processes share.
  */
-export async function countTry({ database, clock }: Services, subjectParts: string[]) {
+export async function countTry(
+  { database, clock }: Services,
+  subjectParts: string[],
+  allowed: number = failedTries.allowed,
+) {
   const subject = digest(JSON.stringify(subjectParts));
   const id = newId();
   const now = clock();
@@ -17,15 +21,20 @@ export async function countTry({ database, clock }: Services, subjectParts: stri
       .where('subject', '=', subject)
       .where('at', '>', new Date(now.getTime() - failedTries.windowMs).toISOString())
       .execute();
-    if (recent.length >= failedTries.allowed) refuse('too_many_requests');
+    if (recent.length >= allowed) refuse('too_many_requests');
     await db.insertInto('failed_tries').values({ id, subject, at: now.toISOString() }).execute();
   });
   return () => database.transaction(subject, (db) => db.deleteFrom('failed_tries').where('id', '=', id).execute());
 }
 
 /** Counts only failures, yet counts each try before it is made, so that parallel tries cannot slip past. */
-export async function throttled<T>(services: Services, subjectParts: string[], attempt: () => Promise<T>): Promise<T> {
-  const giveBack = await countTry(services, subjectParts);
+export async function throttled<T>(
+  services: Services,
+  subjectParts: string[],
+  attempt: () => Promise<T>,
+  allowed?: number,
+): Promise<T> {
+  const giveBack = await countTry(services, subjectParts, allowed);
   const result = await attempt();
   await giveBack();
   return result;

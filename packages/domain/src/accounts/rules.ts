@@ -12,7 +12,11 @@ export const codeLifetimeMs: Record<CodePurpose, number> = {
 /** A sign-in ends after this long without use. */
 export const signInIdleMs = 30 * DAY_MS;
 
-export const failedTries = { allowed: 10, windowMs: 15 * MINUTE_MS } as const;
+/** However much it is used, so that a stolen token does not work for ever. */
+export const signInLifetimeMs = 365 * DAY_MS;
+
+/** `acrossAccounts` is for one network address, which a whole school may share. */
+export const failedTries = { allowed: 10, acrossAccounts: 200, windowMs: 15 * MINUTE_MS } as const;
 
 /** Crockford's base 32: no letters that pass for digits. */
 export const codeAlphabet = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -102,7 +102,11 @@ export const dataInventory: Record<string, TableDeclaration> = {
       mutedNotices: '[]',
     },
   },
-  sign_ins: { person: 'personId', removedAs: 'access', holds: { access: ['id', 'personId', 'lastUsedAt'] } },
+  sign_ins: {
+    person: 'personId',
+    removedAs: 'access',
+    holds: { access: ['id', 'personId', 'startedAt', 'lastUsedAt'] },
+  },
   codes: { person: 'personId', removedAs: 'access', holds: { access: ['id', 'purpose', 'personId', 'expiresAt'] } },
   failed_tries: { holds: { failed_tries: ['id', 'subject', 'at'] } },
   outbox: {
