@@ -1,11 +1,12 @@
-import { erasuresHeader, fields, parseOrRefuse, refuse, type Endpoint } from '@laeretid/domain';
+import { erasuresHeader, refuse, type Endpoint } from '@laeretid/domain';
 import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Actor } from '../access';
 import { actorOfToken } from '../accounts/sign-ins';
-import type { FileReply, NamedBytes, Services } from '../core';
+import type { FileReply, Services } from '../core';
 import type { Workers } from '../core/workers';
 import { routes } from '../routes';
+import { readInput } from './input';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -14,22 +15,6 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     endpoint?: Endpoint;
   }
-}
-
-async function readUpload(request: FastifyRequest): Promise<NamedBytes> {
-  const part = request.isMultipart() ? await request.file() : undefined;
-  if (part?.fieldname !== 'file') refuse('file_missing');
-  return { name: part.filename, bytes: await part.toBuffer() };
-}
-
-async function readInput(endpoint: Endpoint, request: FastifyRequest) {
-  const { id } = request.params as { id?: string };
-  return {
-    id: id === undefined ? undefined : (fields.id.safeParse(id).data ?? refuse('not_found')),
-    query: endpoint.query && parseOrRefuse(endpoint.query, request.query),
-    body: endpoint.body && parseOrRefuse(endpoint.body, request.body ?? {}),
-    file: endpoint.upload && (await readUpload(request)),
-  };
 }
 
 function sendFile(reply: FastifyReply, { name, contentType, bytes }: FileReply): FastifyReply {
