@@ -54,7 +54,9 @@ function connect(url: string, max: number): Db {
   // Counts and sums of øre stay far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString: url, max, types, connectionTimeoutMillis: 60_000 });
+  // An office's data fits in memory. With the default cost of a disk seek, a page of 50 is joined by reading whole tables.
+  const options = '-c random_page_cost=1.1 -c jit=off';
+  const pool = new pg.Pool({ connectionString: url, options, max, types, connectionTimeoutMillis: 60_000 });
   // A lost connection fails the query that uses it and is replaced. Unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
