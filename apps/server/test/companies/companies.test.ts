@@ -1,16 +1,13 @@
 import { accountsApi, companiesApi, contractsApi, peopleApi } from '@laeretid/domain';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { openOffice, startTestServer, type TestOffice, type TestServer } from '../support';
+import { beforeEach, expect, test } from 'vitest';
+import { useOffices } from '../offices/support';
+import { type TestOffice } from '../support';
 
-let server: TestServer;
+const open = useOffices('2026-01-20');
 let office: TestOffice;
 
-beforeAll(async () => {
-  server = await startTestServer({ today: '2026-01-20' });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
-  office = await openOffice(server);
+  office = await open();
 });
 
 const namesFor = async (q?: string) =>
@@ -33,7 +30,7 @@ test('an organisation number is checked, and is unique within an office', async 
     contactEmail: 'geir@fjord.no',
   });
   expect((await office.admin.refusal(companiesApi.create, { body })).code).toBe('org_number_taken');
-  await (await openOffice(server)).admin.call(companiesApi.create, { body });
+  await (await open()).admin.call(companiesApi.create, { body });
   expect(await namesFor()).toEqual(['Fjord AS']);
   expect((await office.admin.call(peopleApi.list)).items).toHaveLength(1);
 });
@@ -75,7 +72,7 @@ test("a running contract blocks deletion, which then keeps the records and ends 
 
 test("only the office's administrators list and change companies", async () => {
   const { company, contact } = await office.addApprenticeship();
-  const { admin: stranger } = await openOffice(server);
+  const { admin: stranger } = await open();
   const input = { id: company.id, body: { updatedAt: company.updatedAt, name: 'X' } };
   expect((await contact.refusal(companiesApi.list)).status).toBe(403);
   expect((await contact.refusal(companiesApi.update, input)).status).toBe(403);

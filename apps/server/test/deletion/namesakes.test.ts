@@ -1,11 +1,10 @@
 import { companiesApi, followUpApi, messagesApi, peopleApi, threadsApi } from '@laeretid/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { newOrgNumber, openOffice, startTestServer, type TestServer, type User } from '../support';
+import { expect, test } from 'vitest';
+import { useOffices } from '../offices/support';
+import { newOrgNumber, type User } from '../support';
 import { erase } from './support';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ today: '2026-03-10' })));
-afterAll(() => server.close());
+const open = useOffices('2026-03-10');
 
 async function say(sender: User, to: User[], body: string) {
   const { id } = await sender.call(threadsApi.create, {
@@ -22,7 +21,7 @@ async function note(author: User, contract: { id: string }, text: string) {
 }
 
 test('an apprentice with the same name in the same company keeps hers', async () => {
-  const office = await openOffice(server);
+  const office = await open();
   const { admin } = office;
   const { company, contact, apprentice } = await office.addApprenticeship();
   const namesake = await office.addApprentice('Emma Solberg');
@@ -44,7 +43,7 @@ test('an apprentice with the same name in the same company keeps hers', async ()
 });
 
 test("a contact's name stays where it may mean a namesake, and their address goes everywhere", async () => {
-  const office = await openOffice(server);
+  const office = await open();
   const { admin } = office;
   const { company, contact, contract } = await office.addApprenticeship();
   const namesake = await office.addApprentice('Geir Haugen');

@@ -1,5 +1,6 @@
 import { addDays, contractsApi, followUpApi, peopleApi } from '@laeretid/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { withApprenticeship } from '../offices/support';
 import { openOffice, startTestServer, type TestServer, type User } from '../support';
 import { noticesOf, writeNote } from './support';
 
@@ -9,10 +10,7 @@ beforeAll(async () => void (server = await startTestServer({ today })));
 beforeEach(() => server.setClock(today));
 afterAll(() => server.close());
 
-async function setUp() {
-  const office = await openOffice(server);
-  return { office, admin: office.admin, ...(await office.addApprenticeship()) };
-}
+const setUp = () => openOffice(server).then(withApprenticeship);
 
 const stepFor = ({ id }: User, date = '2026-03-12') => ({ text: 'Sende timelister', date, responsibleId: id });
 const openSteps = async (user: User) => (await user.call(followUpApi.nextSteps)).items.map(({ id }) => id);

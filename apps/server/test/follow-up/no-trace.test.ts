@@ -1,11 +1,10 @@
 import { contractsApi, fileIdOf, filesApi, followUpApi, historyApi, homeApi, noticesApi } from '@laeretid/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { openOffice, startTestServer, textOfPdf, type TestServer, type User } from '../support';
+import { expect, test } from 'vitest';
+import { useOffices } from '../offices/support';
+import { textOfPdf, type User } from '../support';
 import { noticesOf, writeNote } from './support';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ today: '2026-03-10' })));
-afterAll(() => server.close());
+const open = useOffices('2026-03-10');
 
 const upload = async (user: User) =>
   (await user.call(filesApi.upload, { file: { name: 'a.pdf', bytes: '%PDF-1.4\n text' } })).url;
@@ -29,13 +28,13 @@ test.each([
   { role: 'contact', sharing: { officeOnly: true, visibleToApprentice: true } },
   { role: 'apprentice', sharing: { officeOnly: false, visibleToApprentice: false } },
 ] as const)('a note hidden from the $role changes nothing that they can ask for', async ({ role, sharing }) => {
-  const office = await openOffice(server);
+  const office = await open();
   const { admin } = office;
   const { contract, ...people } = await office.addApprenticeship();
   const reader = people[role];
   const step = { text: 'Ringe', date: '2026-03-20', responsibleId: admin.id };
   const shared = await writeNote(admin, contract, { visibleToApprentice: true, nextStep: step });
-  await server.runDailyJob();
+  await office.server.runDailyJob();
   const before = await everythingSeenBy(reader, contract.id);
 
   const attachmentUrl = await upload(admin);
@@ -49,7 +48,7 @@ test.each([
   });
   const { id, updatedAt } = hidden;
   await admin.call(followUpApi.update, { id, body: { text: 'Hemmelig, rettet', updatedAt } });
-  await server.runDailyJob();
+  await office.server.runDailyJob();
 
   expect((await admin.call(followUpApi.get, { id: shared.id })).nextStep?.status).toBe('followed_up');
   expect(await everythingSeenBy(reader, contract.id)).toEqual(before);
@@ -62,7 +61,7 @@ test.each([
 });
 
 test.each(['hidden', 'withdrawn'])('a note that is %s afterwards takes its notice and file with it', async (fate) => {
-  const office = await openOffice(server);
+  const office = await open();
   const { admin } = office;
   const { contract, contact } = await office.addApprenticeship();
   const before = await everythingSeenBy(contact, contract.id);

@@ -1,17 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { contractsApi, followUpApi } from '@laeretid/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { openOffice, startTestServer, textOfPdf, type TestServer } from '../support';
+import { expect, test } from 'vitest';
+import { useOffices, withApprenticeship } from '../offices/support';
+import { textOfPdf } from '../support';
 import { noticesOf, textsFor, writeNote } from './support';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ today: '2026-03-10' })));
-afterAll(() => server.close());
+const open = useOffices('2026-03-10');
 
-async function setUp() {
-  const office = await openOffice(server);
-  return { office, admin: office.admin, ...(await office.addApprenticeship()) };
-}
+const setUp = () => open().then(withApprenticeship);
 
 test('each role reads the notes that are shared with it', async () => {
   const { office, admin, contact, apprentice, contract } = await setUp();
@@ -29,7 +25,7 @@ test('each role reads the notes that are shared with it', async () => {
   expect(await noticesOf(admin, 'apprentice_commented')).toHaveLength(2);
 
   const neighbours = await office.addApprenticeship();
-  for (const stranger of [neighbours.contact, neighbours.apprentice, (await openOffice(server)).admin]) {
+  for (const stranger of [neighbours.contact, neighbours.apprentice, (await open()).admin]) {
     expect(await textsFor(stranger, { contractId: contract.id })).toEqual([]);
     await expect(writeNote(stranger, contract)).rejects.toThrow('404');
     expect((await stranger.refusal(followUpApi.pdf, { id: contract.id })).status).toBe(404);

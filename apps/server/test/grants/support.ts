@@ -1,6 +1,6 @@
 import { grantClaimsApi, grantPeriodsApi, grantRatesApi, historyApi, type ClaimSelection } from '@laeretid/domain';
-import { afterAll, beforeAll } from 'vitest';
-import { openOffice, startTestServer, type TestServer, type User } from '../support';
+import { useOffices } from '../offices/support';
+import type { User } from '../support';
 
 export const spring = { from: '2026-01', to: '2026-06' };
 
@@ -25,13 +25,9 @@ export async function claimAll(admin: User, selection: ClaimSelection = spring) 
 
 /** One server for the file, on 01.12.2026. Gives a way to open an office whose rate is 10 000,00 from 2025. */
 export function useGrantOffices() {
-  let server: TestServer;
-  beforeAll(async () => {
-    server = await startTestServer({ today: '2026-12-01' });
-  });
-  afterAll(() => server.close());
+  const open = useOffices('2026-12-01');
   return async () => {
-    const office = await openOffice(server);
+    const office = await open();
     return { office, admin: office.admin, rate: await addRate(office.admin, '2025-01-01', '10000.00') };
   };
 }

@@ -1,20 +1,17 @@
 import { homeApi } from '@laeretid/domain';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { fillAndSubmit, openOffice, startTestServer, type TestOffice, type TestServer } from '../support';
+import { beforeEach, expect, test } from 'vitest';
+import { useOffices } from '../offices/support';
+import { fillAndSubmit, type TestOffice } from '../support';
 
-let server: TestServer;
+const open = useOffices('2026-01-20');
 let office: TestOffice;
 
-beforeAll(async () => {
-  server = await startTestServer({ today: '2026-01-20' });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
-  office = await openOffice(server);
+  office = await open();
 });
 
 test("an administrator's counters cover this office's active contracts", async () => {
-  await (await openOffice(server)).addApprenticeship();
+  await (await open()).addApprenticeship();
   expect(await office.admin.call(homeApi.get)).toMatchObject({
     hasCompanies: false,
     hasApprentices: false,
@@ -24,7 +21,7 @@ test("an administrator's counters cover this office's active contracts", async (
   const { company } = await office.addApprenticeship();
   await office.addContract(company, await office.addApprentice(), { startDate: '2025-07-01' });
   await office.addDraft(company, await office.addApprentice());
-  await server.runDailyJob();
+  await office.server.runDailyJob();
   expect(await office.admin.call(homeApi.get)).toMatchObject({
     hasApprentices: true,
     activeContracts: 2,

@@ -11,18 +11,14 @@ import {
   type MessageInput,
 } from '@laeretid/domain';
 import sharp from 'sharp';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { writeNote } from '../follow-up/support';
-import { openOffice, startTestServer, type TestServer, type User } from '../support';
+import { useOffices, withApprenticeship } from '../offices/support';
+import { type User } from '../support';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer({ today: '2026-03-10' })));
-afterAll(() => server.close());
+const open = useOffices('2026-03-10');
 
-async function setUp() {
-  const office = await openOffice(server);
-  return { office, admin: office.admin, ...(await office.addApprenticeship()) };
-}
+const setUp = () => open().then(withApprenticeship);
 
 const start = (starter: User, ...others: User[]) =>
   starter.call(threadsApi.create, { body: { subject: 'Ferie', participantIds: others.map(({ id }) => id) } });
@@ -43,7 +39,7 @@ test('one may start a thread with the people one can see, one apprentice and one
   expect(await offered(apprentice)).toEqual([admin.id, contact.id].sort());
   expect(await offered(contact)).toEqual([admin.id, apprentice.id].sort());
 
-  for (const stranger of [other.apprentice, other.contact, leaver, (await openOffice(server)).admin]) {
+  for (const stranger of [other.apprentice, other.contact, leaver, (await open()).admin]) {
     await expect(start(apprentice, contact, stranger)).rejects.toThrow('unknown_recipient');
   }
   await expect(start(admin, apprentice, other.apprentice)).rejects.toThrow('one_apprentice_only');
@@ -59,7 +55,7 @@ test('a thread is for its participants and the office, and an administrator who 
   const thread = await start(apprentice, contact);
   const { id } = await say(apprentice, thread);
   const query = { threadId: thread.id };
-  for (const outsider of [await office.addContact(company), (await openOffice(server)).admin]) {
+  for (const outsider of [await office.addContact(company), (await open()).admin]) {
     expect((await outsider.call(threadsApi.list)).items).toEqual([]);
     expect((await outsider.call(messagesApi.list, { query })).items).toEqual([]);
     expect((await outsider.refusal(messagesApi.get, { id })).status).toBe(404);

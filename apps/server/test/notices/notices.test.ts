@@ -1,16 +1,13 @@
 import { homeApi, noticesApi } from '@laeretid/domain';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { fillAndSubmit, openOffice, startTestServer, type TestOffice, type TestServer } from '../support';
+import { beforeEach, expect, test } from 'vitest';
+import { useOffices } from '../offices/support';
+import { fillAndSubmit, type TestOffice } from '../support';
 
-let server: TestServer;
+const open = useOffices('2026-01-20');
 let office: TestOffice;
 
-beforeAll(async () => {
-  server = await startTestServer({ today: '2026-01-20' });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
-  office = await openOffice(server);
+  office = await open();
 });
 
 test("notices are one's own, newest first, and are marked read singly or all at once", async () => {

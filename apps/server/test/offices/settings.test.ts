@@ -1,16 +1,13 @@
 import { officesApi, starterTrades } from '@laeretid/domain';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { openOffice, startTestServer, type TestOffice, type TestServer } from '../support';
+import { beforeEach, expect, test } from 'vitest';
+import { type TestOffice } from '../support';
+import { useOffices } from './support';
 
-let server: TestServer;
+const open = useOffices('2026-01-20');
 let office: TestOffice;
 
-beforeAll(async () => {
-  server = await startTestServer({ today: '2026-01-20' });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
-  office = await openOffice(server);
+  office = await open();
 });
 
 test("the office's own trades join the starter list, each once", async () => {
@@ -21,7 +18,7 @@ test("the office's own trades join the starter list, each once", async () => {
   });
   expect(saved).toMatchObject({ name: 'Opplæringskontoret i Vest', followUpIntervalDays: 60, retentionYears: 5 });
   expect(saved.trades.toSorted()).toEqual([...starterTrades, 'Murerfaget'].sort());
-  expect((await (await openOffice(server)).admin.call(officesApi.get)).ownTrades).toEqual([]);
+  expect((await (await open()).admin.call(officesApi.get)).ownTrades).toEqual([]);
 });
 
 test('a value out of range, a stale edit and another role change nothing', async () => {

@@ -1,24 +1,13 @@
 import { accountsApi, contractsApi, peopleApi, type EndpointInput } from '@laeretid/domain';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import {
-  newEmail,
-  password,
-  type User,
-  openOffice,
-  startTestServer,
-  type TestOffice,
-  type TestServer,
-} from '../support';
+import { beforeEach, expect, test } from 'vitest';
+import { useOffices } from '../offices/support';
+import { newEmail, password, type User, type TestOffice } from '../support';
 
-let server: TestServer;
+const open = useOffices('2026-01-20');
 let office: TestOffice;
 
-beforeAll(async () => {
-  server = await startTestServer({ today: '2026-01-20' });
-});
-afterAll(() => server.close());
 beforeEach(async () => {
-  office = await openOffice(server);
+  office = await open();
 });
 
 type Filter = EndpointInput<typeof peopleApi.list>['query'];
@@ -44,7 +33,7 @@ test('each role sees its own circle, and a company and an apprentice part when t
 
 test('nothing crosses to another office', async () => {
   const { company, apprentice } = await office.addApprenticeship();
-  const { admin } = await openOffice(server);
+  const { admin } = await open();
   expect(await seenBy(admin, { companyId: company.id })).toEqual([]);
   for (const endpoint of [peopleApi.get, peopleApi.deactivate, peopleApi.renewInvite])
     expect((await admin.refusal(endpoint, { id: apprentice.id })).status).toBe(404);
@@ -100,11 +89,11 @@ test('deactivation ends access at once, and reactivation lets the person sign in
   const login = { body: { email: user.email, password } };
   await office.admin.call(peopleApi.deactivate, { id: user.id });
   expect(await user.refusal(accountsApi.me)).toMatchObject({ status: 401, code: 'access_ended' });
-  expect((await server.nobody.refusal(accountsApi.login, login)).status).toBe(401);
+  expect((await office.server.nobody.refusal(accountsApi.login, login)).status).toBe(401);
 
   await office.admin.call(peopleApi.reactivate, { id: user.id });
   expect((await user.refusal(accountsApi.me)).status).toBe(401);
-  expect((await server.nobody.call(accountsApi.login, login)).person.deactivatedAt).toBeNull();
+  expect((await office.server.nobody.call(accountsApi.login, login)).person.deactivatedAt).toBeNull();
 });
 
 test('an office always keeps an administrator who can sign in', async () => {
