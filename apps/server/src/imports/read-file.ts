@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { text } from 'node:stream/consumers';
 import { importTitleRows, limits, refuse, Refusal, type Sheet, type SheetCell, type SheetRow } from '@laeretid/domain';
 import AutoDetectDecoderStream from 'autodetect-decoder-stream';
@@ -8,6 +9,7 @@ import { checkedWorkbook } from './workbook';
 
 const MOST_COLUMNS = 500;
 const MOST_LINES = 2 ** 20;
+const SAMPLE_LENGTH = 100_000;
 
 const isFilled = (cell: SheetCell) => cell !== null && (typeof cell !== 'string' || cell.trim() !== '');
 
@@ -17,15 +19,31 @@ function addRow(rows: SheetRow[], line: number, cells: SheetCell[]): void {
   if (width > 0) rows.push({ line, cells: cells.slice(0, MOST_COLUMNS) });
 }
 
-async function readCsv(bytes: Uint8Array): Promise<Sheet> {
+async function decode(bytes: Uint8Array): Promise<string> {
+  if (isUtf8(bytes)) return new TextDecoder().decode(bytes);
   const decoder = new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252', minConfidence: 0.96 });
-  const content = await text(decoder.end(bytes));
+  // It guesses from all of its first chunk, which for a whole file takes seconds and hundreds of megabytes.
+  decoder.write(bytes.subarray(0, SAMPLE_LENGTH));
+  return text(decoder.end(bytes.subarray(SAMPLE_LENGTH)));
+}
+
+async function readCsv(bytes: Uint8Array): Promise<Sheet> {
+  const content = await decode(bytes);
   if (content.includes('\0')) refuse('import_wrong_type');
   const rows: SheetRow[] = [];
   let line = 0;
   // Excel shows no row for its own `sep=;` line.
-  Papa.parse<string[]>(content.replace(/\r\n?/g, '\n').replace(/^sep=.\n/, ''), {
+  const lines = content.replace(/^sep=.(\r\n?|\n)/, '').split(/\r\n?|\n/, MOST_LINES + 2);
+  if (lines.length > MOST_LINES + 1) refuse('import_too_many_rows');
+  const csv = lines.join('\n');
+  // Guessing and fast mode each split all that they are given into lines, before any limit can stop them.
+  const { meta } = Papa.parse(csv.slice(0, SAMPLE_LENGTH), {
     delimitersToGuess: [';', '\t', ',', '|'],
+    preview: 1,
+  });
+  Papa.parse<string[]>(csv, {
+    delimiter: meta.delimiter,
+    fastMode: false,
     step({ data, errors }) {
       addRow(rows, ++line, data);
       if (errors.some(({ type }) => type === 'Quotes')) refuse('import_open_quote', { row: line });
