@@ -1,6 +1,7 @@
 import {
   fileIdOf,
   hasContent,
+  pairsStrangers,
   participantsProblem,
   refuse,
   refuseField,
@@ -79,15 +80,16 @@ export async function startThread(
   const otherIds = [...new Set(participantIds)].filter((personId) => personId !== actor.id);
   if (otherIds.length === 0) refuseField('participantIds', 'no_recipient');
   const others = await reachablePeople(context).select(['role', 'orgId']).where('persons.id', 'in', otherIds).execute();
-  if (others.length < otherIds.length) refuseField('participantIds', 'unknown_recipient');
+  const people = [actor, ...others];
+  const problem = others.length < otherIds.length ? 'unknown_recipient' : participantsProblem(people);
+  if (problem) refuseField('participantIds', problem);
   const running = await context
     .see('contracts')
     .select('contracts.companyId')
     .where('contracts.apprenticeId', 'in', [actor.id, ...otherIds])
     .where(contractRuns)
     .executeTakeFirst();
-  const problem = participantsProblem([actor, ...others], running?.companyId);
-  if (problem) refuseField('participantIds', problem);
+  if (pairsStrangers(people, running?.companyId)) refuseField('participantIds', 'not_at_company');
 
   const arrival = newId();
   await db
