@@ -109,8 +109,8 @@ const needsNoToken = /^\w+ \/(health|auth\/(login|invite|setup|forgot|reset))/;
 test.each(routes.map(routeKey))('%s lets in only those it should, and shows them only their own', async (route) => {
   const own = cases.filter(([name]) => name === route);
   expect(own.length, 'Give the route an access rule in cases.ts').toBeGreaterThan(0);
-  // A list is also tried without its filter.
-  const unfiltered = own
+  // A list is also tried without its filter, except that messages always need their thread.
+  const unfiltered = (route === 'GET /messages' ? [] : own)
     .filter(([, admitted, request]) => admitted.includes('otherOffice') && JSON.stringify(request?.query)?.match(UUID))
     .map(([, admitted, request]): Case => {
       const kept = Object.entries(request!.query!).filter(([, value]) => !String(value).match(UUID));

@@ -96,7 +96,7 @@ export const grantDateInput = z.object({ date: fields.clearable(fields.date) });
 export const grantPaymentInput = grantDateInput.extend({ receivedNok: fields.clearable(fields.money) });
 export const grantRejectionInput = grantDateInput.extend({ reason: fields.reason });
 /** `differenceNok` is the difference that was shown, so that nobody settles one unseen. */
-export const grantSettlementInput = z.object({ note: fields.reason, differenceNok: z.string().max(20).optional() });
+export const grantSettlementInput = z.object({ note: fields.reason, differenceNok: fields.text(20).optional() });
 
 export const grantTotalsSchema = z.object({
   expected: nok,
@@ -138,7 +138,7 @@ export type ClaimPreview = z.output<typeof claimPreviewSchema>;
 
 export const claimInput = claimSelection.safeExtend({
   ...grantDateInput.shape,
-  fingerprint: z.string().min(1).max(100),
+  fingerprint: fields.requiredText(100),
 });
 export type ClaimInput = z.output<typeof claimInput>;
 
