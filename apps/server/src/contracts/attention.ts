@@ -2,7 +2,7 @@ import {
   addDays,
   attentionGroups,
   attentionThresholds as thresholds,
-  todayInOslo,
+  dayInOslo,
   tradeTestEndDates,
   tradeTestRegistrationDue,
   type AttentionGroup,
@@ -122,7 +122,7 @@ function unacknowledged(context: Reading): Source {
     page: (query) =>
       fetchPage(named, { by }, query, ({ submittedAt, ...row }) => ({
         ...row,
-        date: submittedAt && todayInOslo(new Date(submittedAt)),
+        date: submittedAt && dayInOslo(submittedAt),
         count: null,
       })),
   };

@@ -1,4 +1,4 @@
-import { compareNames, fillIn, formatDate, roleWords, todayInOslo, type Language } from '@laeretid/domain';
+import { compareNames, fillIn, formatDate, roleWords, dayInOslo, type Language } from '@laeretid/domain';
 import type { FileReply, Reading } from '../core';
 import { pdfReply } from '../documents';
 import type { InvitedPerson } from './invitees';
@@ -28,7 +28,7 @@ export function codeSheet(
   people: InvitedPerson[],
 ): Promise<FileReply> {
   const say = words[language];
-  const lastDay = formatDate(todayInOslo(new Date(people[0]?.invite.expiresAt ?? today)));
+  const lastDay = formatDate(dayInOslo(people[0]?.invite.expiresAt ?? today));
   const steps = fillIn(say.steps, { address: `${settings.publicUrl}/invite`, date: lastDay });
   const rows = people
     .toSorted((a, b) => compareNames(a.companyName ?? '', b.companyName ?? '') || compareNames(a.name, b.name))

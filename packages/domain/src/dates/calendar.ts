@@ -4,7 +4,7 @@ export type IsoDate = string;
 const DAY_MS = 86_400_000;
 
 const pad = (value: number, width = 2) => String(value).padStart(width, '0');
-const yearOf = (date: IsoDate) => Number(date.slice(0, 4));
+export const yearOf = (date: IsoDate) => Number(date.slice(0, 4));
 const monthOf = (date: IsoDate) => Number(date.slice(5, 7));
 const dayOf = (date: IsoDate) => Number(date.slice(8, 10));
 const utcMidnight = (date: IsoDate) => Date.UTC(yearOf(date), monthOf(date) - 1, dayOf(date));

@@ -18,6 +18,8 @@ function inOslo(instant: Date): { date: IsoDate; time: string } {
 
 export const todayInOslo = (now: Date = new Date()): IsoDate => inOslo(now).date;
 
+export const dayInOslo = (timestamp: string): IsoDate => inOslo(new Date(timestamp)).date;
+
 export const formatDate = (date: IsoDate): string => `${date.slice(8, 10)}.${date.slice(5, 7)}.${date.slice(0, 4)}`;
 
 /** `01.02.2026 14:05`, in Oslo time. */

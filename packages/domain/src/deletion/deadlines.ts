@@ -1,10 +1,10 @@
-import { addMonths, daysBetween, laterOf, todayInOslo, type IsoDate } from '../dates';
+import { addMonths, daysBetween, laterOf, dayInOslo, yearOf, type IsoDate } from '../dates';
 
 /** One month after the request (GDPR art. 12(3)). */
-export const answerDueDate = (requestedAt: string): IsoDate => addMonths(todayInOslo(new Date(requestedAt)), 1);
+export const answerDueDate = (requestedAt: string): IsoDate => addMonths(dayInOslo(requestedAt), 1);
 
 export const answeredInTime = (request: { dueDate: IsoDate; decidedAt: string }): boolean =>
-  todayInOslo(new Date(request.decidedAt)) <= request.dueDate;
+  dayInOslo(request.decidedAt) <= request.dueDate;
 
 /** Administrators are reminded this many days before an answer is due. */
 export const answerReminderDays = [1, 7] as const;
@@ -12,8 +12,6 @@ export const answerReminderDays = [1, 7] as const;
 /** The latest reminder that has fallen due, if any. */
 export const answerReminder = (dueDate: IsoDate, today: IsoDate): number | undefined =>
   answerReminderDays.find((days) => daysBetween(today, dueDate) <= days);
-
-const yearOf = (date: IsoDate) => Number(date.slice(0, 4));
 
 /** The end of the year of the last day or the last payment, plus the office's years. */
 export const keepUntil = (lastDay: IsoDate, lastPayment: IsoDate | null, years: number): IsoDate =>
