@@ -29,7 +29,7 @@ type Options<Values extends FieldValues, Body, Result> = {
 
 export type SchemaForm<Values extends FieldValues, Body = unknown> = Pick<
   UseFormReturn<Values, unknown, Body>,
-  'control' | 'getValues' | 'setValue' | 'setError' | 'clearErrors' | 'reset'
+  'control' | 'getValues' | 'setValue' | 'setError' | 'clearErrors' | 'reset' | 'subscribe'
 > & {
   submit: () => Promise<void>;
   /** Submits with another action, for a form that has two buttons. */
@@ -74,7 +74,11 @@ export function useSchemaForm<Values extends FieldValues, Body, Result>({
     return { values: {}, errors: toNestErrors<Values>(Object.fromEntries(errors), options) };
   };
 
-  const { control, getValues, setValue, setError, clearErrors, reset, handleSubmit } = useForm<Values, unknown, Body>({
+  const { control, getValues, setValue, setError, clearErrors, reset, subscribe, handleSubmit } = useForm<
+    Values,
+    unknown,
+    Body
+  >({
     defaultValues: defaults,
     resolver,
     shouldFocusError: false,
@@ -163,6 +167,7 @@ export function useSchemaForm<Values extends FieldValues, Body, Result>({
     setError,
     clearErrors,
     reset,
+    subscribe,
     attach,
     submit: () => submitWith(save, onSaved),
     submitWith,

@@ -22,7 +22,7 @@ export function useKeptForm<Values extends FieldValues, Body>(form: SchemaForm<V
 
   // A form that closes as it is saved or reset is gone before it can render as clean.
   const forgetIfClean = useEffectEvent(() =>
-    form.control._subscribe({
+    form.subscribe({
       formState: { isDirty: true },
       callback: ({ isDirty }) => isDirty === false && wasDirty.current && forgetText(key),
     }),
