@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useListPlace } from '@/hooks/useListPlace';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { refreshScreen, type PagedList } from '@/services/api';
@@ -57,6 +58,9 @@ type PageProps<Item> = PageTitleProps &
     children?: ReactNode;
   };
 
+// The list lays itself out again after each batch of rows, and by default a batch is two.
+const firstDraw = { initialDrawBatchSize: 12 };
+
 /** A whole page that is one endless list. */
 export function ListPage<Item extends { id: string }>({
   list,
@@ -71,6 +75,7 @@ export function ListPage<Item extends { id: string }>({
   const column = useColumn('content');
   const [pulled, setPulled] = useState(false);
   const items = readableData(list) ?? [];
+  const place = useListPlace<Item>(items.length);
   const noMatches: BlankProps = {
     icon: 'search',
     title: t('common.noMatches.title'),
@@ -85,6 +90,7 @@ export function ListPage<Item extends { id: string }>({
   return (
     <View style={styles.page}>
       <FlashList
+        {...place}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
@@ -112,6 +118,8 @@ export function ListPage<Item extends { id: string }>({
         refreshing={pulled}
         onRefresh={pull}
         maintainVisibleContentPosition={{ disabled: true }}
+        drawDistance={250}
+        overrideProps={firstDraw}
         keyboardShouldPersistTaps="handled"
       />
     </View>
