@@ -17,9 +17,9 @@ async function readUpload(request: FastifyRequest): Promise<NamedBytes> {
   }
 }
 
-/** `?companyId=` is a filter that was left blank. */
-const withoutBlanks = (query: unknown) =>
-  Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
+/** `?companyId=` is a filter that was left blank. Only in a read, since a bare `?dryRun` must not make a real import. */
+const withoutBlanks = ({ method }: Endpoint, query: unknown) =>
+  method === 'GET' ? Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== '')) : query;
 
 /** Many clients write null for a field that they leave out. In a PUT null clears a field, so there it must be allowed. */
 function withoutUnset({ method, body: schema }: Endpoint, body: unknown): unknown {
@@ -32,7 +32,7 @@ export async function readInput(endpoint: Endpoint, request: FastifyRequest) {
   const { id } = request.params as { id?: string };
   return {
     id: id === undefined ? undefined : (fields.id.safeParse(id).data ?? refuse('not_found')),
-    query: endpoint.query && parseOrRefuse(endpoint.query, withoutBlanks(request.query)),
+    query: endpoint.query && parseOrRefuse(endpoint.query, withoutBlanks(endpoint, request.query)),
     body: endpoint.body && parseOrRefuse(endpoint.body, withoutUnset(endpoint, request.body ?? {})),
     file: endpoint.upload && (await readUpload(request)),
   };

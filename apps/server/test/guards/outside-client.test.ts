@@ -185,6 +185,7 @@ test('refusals have the stated status and words', async () => {
     [422, await admin.no('POST /persons', { role: 'admin', name: 'Siv', email: ` ${contact.email.toUpperCase()}` })],
   ];
   for (const [status, refusal] of statuses) expect(refusal).toMatchObject({ status });
+  expect((await admin.no('POST /imports?dryRun', formWith('a.csv', 'Navn'))).fields).toHaveProperty('dryRun');
   await contact.ok('POST /files', formWith('a.pdf', '%PDF-1.4'.padEnd(10 * 2 ** 20)));
 });
 
