@@ -42,7 +42,12 @@ export async function buildApp(services: Services, { webRoot, log, workers }: Ap
   app.setErrorHandler(replyWithError);
   protectReplies(app, settings);
   logChanges(app);
-  await app.register(compress, { threshold: 4096 });
+  await app.register(compress, {
+    threshold: 4096,
+    syncThreshold: 65_536,
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+  });
   await app.register(multipart, { limits: { fileSize: limits.fileBytes, files: 1, fields: 10, fieldSize: 4096 } });
   await app.register(rateLimit, { global: false });
   await publishOpenApi(app);

@@ -4,6 +4,8 @@ import { describeRequest } from './logging';
 
 const SECURITY_STATUSES = [401, 403, 429];
 
+// The multipart parser's errors have neither code nor status.
+const BROKEN_UPLOAD = /^(Multipart: |Premature close)|unexpected end of multipart data$/i;
 // From the file system, SQLite and PostgreSQL. SQLite reports a quota or a size limit as a failed write.
 const OUT_OF_SPACE = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
 // The database is all that a request reaches over the network. The pg client gives its own errors no code.
@@ -23,7 +25,8 @@ function asRefusal(error: FastifyError, { raw }: FastifyRequest): Refusal {
   if (error.statusCode === 413) return new Refusal('request_too_large');
   if (error.statusCode === 404) return new Refusal('not_found');
   if (error.statusCode && error.statusCode < 500) return new Refusal('malformed_request', { cause: error.message });
-  if (raw.destroyed && !raw.complete) return new Refusal('malformed_request', { cause: 'The request was cut off' });
+  if ((raw.destroyed && !raw.complete) || BROKEN_UPLOAD.test(error.message))
+    return new Refusal('malformed_request', { cause: 'The request was incomplete' });
   if (OUT_OF_SPACE.test(error.code)) return new Refusal('storage_full');
   if (NO_CONNECTION.test(error.code) || CONNECTION_LOST.test(error.message)) return new Refusal('database_unavailable');
   return new Refusal('server_fault');
