@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { lettering, palette, tones, type Tone } from '@/theme';
 
 type Variant = keyof typeof lettering;
@@ -11,23 +11,24 @@ type Props = TextProps & {
   heading?: 1 | 2 | 3;
 };
 
-const inks: Record<Variant, string> = {
-  title: palette.title,
-  section: palette.title,
-  strong: palette.title,
-  label: palette.title,
-  body: palette.body,
-  supporting: palette.supporting,
-  caption: palette.supporting,
-};
-
 export function Txt({ variant = 'body', tone, color, heading, style, ...rest }: Props) {
-  const ink = color ?? (tone ? tones[tone].ink : inks[variant]);
+  const ink = color ?? (tone && tones[tone].ink);
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      style={[lettering[variant], { color: ink }, style]}
+      style={[styles[variant], !!ink && { color: ink }, style]}
       {...rest}
     />
   );
 }
+
+// Registered styles become CSS classes on the web, which cost far less to draw than inline ones.
+const styles = StyleSheet.create({
+  title: { ...lettering.title, color: palette.title },
+  section: { ...lettering.section, color: palette.title },
+  strong: { ...lettering.strong, color: palette.title },
+  label: { ...lettering.label, color: palette.title },
+  body: { ...lettering.body, color: palette.body },
+  supporting: { ...lettering.supporting, color: palette.supporting },
+  caption: { ...lettering.caption, color: palette.supporting },
+});
