@@ -21,7 +21,7 @@ test('acceptance 5: acknowledge', async ({ office, openAs }) => {
   const { contact, apprentice, contract } = await office.addApprenticeship();
   const { id } = await fillAndSubmit(contact, (await office.evaluationsOf(contract))[0]);
   const page = await openAs(apprentice, `/evaluations/${id}`, { width: 390 });
-  await page.getByLabel('The apprentice’s comment').fill('Enig.');
+  await page.getByLabel('Your comment').fill('Enig.');
   await page.getByRole('button', { name: 'Acknowledge' }).click();
   await expect(page.getByText('Acknowledged').first()).toBeVisible();
 

@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton, Callout, ChoiceBox, Panel, useReveal } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { inWords } from './AssessmentFacts';
 import type { Draft } from './useDraft';
+import { commentLabel, inWords } from './wording';
 
 export function ConflictChoice({ draft: { content, stored, settle } }: { draft: Draft }) {
-  const { t, say, explain } = useWords();
+  const words = useWords();
+  const { t, say, explain } = words;
   const [picked, setPicked] = useState<Partial<Record<ContentField, 'mine' | 'theirs'>>>({});
   const fields = differingFields(content, stored);
   // An empty field of mine must not wipe what someone else wrote unless I say so.
@@ -21,7 +22,7 @@ export function ConflictChoice({ draft: { content, stored, settle } }: { draft: 
   const nameOf = (field: ContentField) => {
     const [part, area] = splitField(field);
     if (!area) return t(`evaluations.${part}`);
-    return part === 'ratings' ? say(areaWords[area]) : t('evaluations.comment', { area: say(areaWords[area]) });
+    return part === 'ratings' ? say(areaWords[area]) : commentLabel(area, words);
   };
 
   return (

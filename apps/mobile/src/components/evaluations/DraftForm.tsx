@@ -1,93 +1,109 @@
-import {
-  areas,
-  areaWords,
-  limits,
-  unratedAreas,
-  type Area,
-  type Evaluation,
-  type SelfAssessment,
-} from '@laeretid/domain';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
-import { ActionButton, ButtonGroup, Callout, ChoiceBox, Panel, Pile, TextBox, useReveal } from '@/components/ui';
+import { areas, previousEvaluation, selfAssessmentFor, unratedAreas, type Area } from '@laeretid/domain';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton, Callout, Panel, TextBox, Txt } from '@/components/ui';
+import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
-import { inWords, OwnView } from './AssessmentFacts';
+import { space } from '@/theme';
+import { AreaPanel } from './AreaPanel';
 import { ConflictChoice } from './ConflictChoice';
-import { levelOptions } from './levelOptions';
-import { useDraft } from './useDraft';
+import { EvaluationFrame, type EvaluationInContract } from './EvaluationFrame';
+import { useDraft, type Draft } from './useDraft';
+import { longText } from './wording';
 
-const long = { multiline: true, limit: limits.evaluationText };
+function DraftButtons({ draft, onSubmit }: { draft: Draft; onSubmit?: () => unknown }) {
+  const { t } = useWords();
+  const { isRoomy } = useViewport();
+  const rated = areas.length - unratedAreas(draft.content.ratings).length;
+  return (
+    <View style={[styles.footer, isRoomy && styles.beside]}>
+      <Txt variant="supporting" maxFontSizeMultiplier={1.2} style={isRoomy && styles.grow}>
+        {t('evaluations.rated', { rated, total: areas.length })}
+        {draft.hasUnsaved && ` · ${t('evaluations.notSaved')}`}
+      </Txt>
+      <View style={styles.buttons}>
+        <View style={styles.grow}>
+          <ActionButton
+            variant={onSubmit ? 'outlined' : 'filled'}
+            label={t('evaluations.saveDraft')}
+            onPress={draft.saveDraft}
+          />
+        </View>
+        {onSubmit && (
+          <View style={styles.grow}>
+            <ActionButton label={t('evaluations.submit')} onPress={onSubmit} />
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
 
-export function DraftForm({
-  evaluation,
-  previous,
-  self,
-}: {
-  evaluation: Evaluation;
-  previous?: Evaluation;
-  self?: SelfAssessment;
-}) {
-  const { t, say, explain } = useWords();
+export function DraftForm(props: EvaluationInContract) {
+  const { evaluation, contract } = props;
+  const { t } = useWords();
   const submits = useMe().role === 'company_contact';
   const draft = useDraft(evaluation);
   const { content, edit } = draft;
-  const [triedSubmit, setTriedSubmit] = useState(false);
-  const panels = useRef<Partial<Record<Area, View | null>>>({});
-  const reveal = useReveal();
+  const [blocked, setBlocked] = useState<{ area: Area; times: number }>();
+  const previous = contract && previousEvaluation(contract, evaluation);
+  const self = contract && selfAssessmentFor(contract, evaluation.id);
 
   const submit = () => {
-    setTriedSubmit(true);
-    const [missing] = unratedAreas(content.ratings);
-    return missing ? reveal(panels.current[missing] ?? null) : draft.submit();
+    const [area] = unratedAreas(content.ratings);
+    setBlocked(area && { area, times: (blocked?.times ?? 0) + 1 });
+    return area ? undefined : draft.submit();
   };
 
-  if (draft.inConflict) return <ConflictChoice draft={draft} />;
+  if (draft.inConflict) {
+    return (
+      <EvaluationFrame {...props}>
+        <ConflictChoice draft={draft} />
+      </EvaluationFrame>
+    );
+  }
   return (
-    <Pile>
+    <EvaluationFrame {...props} footer={<DraftButtons draft={draft} onSubmit={submits ? submit : undefined} />}>
       {!!previous?.goals && <Callout title={t('evaluations.previousGoals')} message={previous.goals} />}
       {areas.map((area) => (
-        <View key={area} collapsable={false} ref={(view) => void (panels.current[area] = view)}>
-          <Panel
-            title={say(areaWords[area])}
-            subtitle={previous && t('evaluations.previous', { value: inWords(previous.ratings[area], say) })}
-          >
-            <OwnView area={area} self={self} />
-            <ChoiceBox
-              hideLabel
-              layout="segments"
-              label={say(areaWords[area])}
-              error={triedSubmit && !content.ratings[area] ? explain({ code: 'level_missing' }) : undefined}
-              options={levelOptions(say)}
-              value={content.ratings[area]}
-              onChange={(level) => edit({ ratings: { ...content.ratings, [area]: level } })}
-            />
-            <TextBox
-              {...long}
-              label={t('evaluations.comment', { area: say(areaWords[area]) })}
-              value={content.comments[area] ?? ''}
-              onChange={(text) => edit({ comments: { ...content.comments, [area]: text } })}
-            />
-          </Panel>
-        </View>
+        <AreaPanel
+          key={area}
+          area={area}
+          level={content.ratings[area]}
+          comment={content.comments[area] ?? ''}
+          previousLevel={previous?.ratings[area]}
+          self={self}
+          flagsMissing={!!blocked}
+          summons={blocked?.area === area ? blocked.times : 0}
+          edit={edit}
+        />
       ))}
       <Panel>
         <TextBox
-          {...long}
+          {...longText}
+          optional
           label={t('evaluations.summary')}
           value={content.summary}
-          onChange={(summary) => edit({ summary })}
+          onChange={(summary) => edit(() => ({ summary }))}
         />
-        <TextBox {...long} label={t('evaluations.goals')} value={content.goals} onChange={(goals) => edit({ goals })} />
+        <TextBox
+          {...longText}
+          optional
+          label={t('evaluations.goals')}
+          help={t('evaluations.goalsHelp')}
+          value={content.goals}
+          onChange={(goals) => edit(() => ({ goals }))}
+        />
       </Panel>
-      <ButtonGroup>
-        {submits && <ActionButton label={t('evaluations.submit')} onPress={submit} />}
-        <ActionButton
-          variant={submits ? 'outlined' : 'filled'}
-          label={t('evaluations.saveDraft')}
-          onPress={draft.saveDraft}
-        />
-      </ButtonGroup>
-    </Pile>
+      <Txt>{t(submits ? 'evaluations.submitHelp' : 'evaluations.companySubmits')}</Txt>
+    </EvaluationFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: space.xs },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
+  buttons: { flexDirection: 'row', gap: space.sm },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,25 +1,18 @@
-import {
-  evaluationsApi,
-  isRunning,
-  isSubmitted,
-  limits,
-  previousEvaluation,
-  selfAssessmentFor,
-  type Evaluation,
-} from '@laeretid/domain';
+import { evaluationsApi, isRunning, isSubmitted, selfAssessmentFor, type Evaluation } from '@laeretid/domain';
 import { useState } from 'react';
 import { FormActions, TextField, useSchemaForm } from '@/components/form';
-import { useKeptForm, WaitingPanel } from '@/components/offline';
-import { ActionButton, confirmDiscard, Inline, Panel, Pile, RowGroup } from '@/components/ui';
+import { useKeptForm } from '@/components/offline';
+import { ActionButton, confirmDiscard, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
-import { acknowledgeEvaluation, saveEvaluationPdf, useContractEvaluations } from '@/services/evaluations';
+import { toast } from '@/services/device';
+import { acknowledgeEvaluation, useContractEvaluations } from '@/services/evaluations';
 import { forgetText, keptText } from '@/services/offline';
 import { AssessmentFacts } from './AssessmentFacts';
 import { DraftForm } from './DraftForm';
-import { EarlierVersion } from './EarlierVersion';
-import { OfficeActions } from './OfficeActions';
+import { EvaluationFrame } from './EvaluationFrame';
 import { typedDraftKey, type TypedDraft } from './useDraft';
+import { longText } from './wording';
 
 function AcknowledgeForm({ evaluation: { id, updatedAt } }: { evaluation: Evaluation }) {
   const { t } = useWords();
@@ -28,20 +21,16 @@ function AcknowledgeForm({ evaluation: { id, updatedAt } }: { evaluation: Evalua
     schema: evaluationsApi.acknowledge.body,
     defaults: { comment: '', updatedAt },
     save: (body) => acknowledgeEvaluation(id, body),
-    onSaved: () => forgetText(key),
+    onSaved: () => {
+      forgetText(key);
+      toast.done(t('evaluations.acknowledged'));
+    },
     guarded: false,
   });
   useKeptForm(form, key);
   return (
     <Panel subtitle={t('evaluations.meaning')} title={t('evaluations.acknowledge')}>
-      <TextField
-        form={form}
-        name="comment"
-        label={t('evaluations.apprenticeComment')}
-        limit={limits.evaluationText}
-        multiline
-        optional
-      />
+      <TextField {...longText} form={form} name="comment" label={t('evaluations.yourComment')} optional />
       <FormActions form={form} label={t('evaluations.acknowledge')} />
     </Panel>
   );
@@ -66,53 +55,20 @@ function StrandedText({ id }: { id: string }) {
 }
 
 export function EvaluationView({ evaluation }: { evaluation: Evaluation }) {
-  const { t } = useWords();
   const { role } = useMe();
   const { id, status } = evaluation;
   const { data: contract } = useContractEvaluations(evaluation.contractId);
   const takesText = contract?.takesText ?? isRunning(evaluation.contractStatus);
-  const self = contract && selfAssessmentFor(contract, id);
-  const versions = contract?.versions.filter(({ evaluationId }) => evaluationId === id) ?? [];
-  const manages = role === 'admin' && takesText;
+  const shown = { evaluation, contract, takesText };
+
+  if (takesText && !isSubmitted(status)) return <DraftForm {...shown} />;
   return (
-    <Pile>
-      <WaitingPanel evaluationId={id} />
-      {(manages || isSubmitted(status)) && (
-        <Inline>
-          {isSubmitted(status) && (
-            <ActionButton
-              compact
-              variant="outlined"
-              icon="pdf"
-              label={t('evaluations.pdf')}
-              onPress={() => saveEvaluationPdf(id)}
-            />
-          )}
-          {manages && <OfficeActions evaluation={evaluation} />}
-        </Inline>
-      )}
-      {takesText && !isSubmitted(status) ? (
-        <DraftForm
-          evaluation={evaluation}
-          self={self}
-          previous={contract && previousEvaluation(contract, evaluation)}
-        />
-      ) : (
-        <>
-          <Panel>
-            <AssessmentFacts assessment={evaluation} self={self} />
-          </Panel>
-          <StrandedText id={id} />
-        </>
-      )}
+    <EvaluationFrame {...shown}>
+      <Panel>
+        <AssessmentFacts assessment={evaluation} self={contract && selfAssessmentFor(contract, id)} />
+      </Panel>
+      <StrandedText id={id} />
       {role === 'apprentice' && status === 'submitted' && <AcknowledgeForm evaluation={evaluation} />}
-      {versions.length > 0 && (
-        <RowGroup>
-          {versions.map((version) => (
-            <EarlierVersion key={version.id} version={version} />
-          ))}
-        </RowGroup>
-      )}
-    </Pile>
+    </EvaluationFrame>
   );
 }

@@ -5,7 +5,7 @@ import Svg, { Circle, Line, Polyline, Text } from 'react-native-svg';
 import { Columns, Panel, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { palette } from '@/theme';
-import { inWords } from './AssessmentFacts';
+import { inWords } from './wording';
 
 const HEIGHT = 124;
 const DOT = 11;

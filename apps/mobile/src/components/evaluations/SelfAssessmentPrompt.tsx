@@ -4,19 +4,18 @@ import {
   evaluationsApi,
   formatDate,
   isRunning,
-  limits,
   selfAssessmentFor,
   type SelfAssessment,
 } from '@laeretid/domain';
 import { useState } from 'react';
 import { ChoiceField, FormDialog, TextField, useSchemaForm } from '@/components/form';
 import { useKeptForm } from '@/components/offline';
-import { ActionButton, Panel, Pile } from '@/components/ui';
+import { ActionButton, ButtonGroup, Panel, Pile } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { toast } from '@/services/device';
 import { saveSelfAssessment, useContractEvaluations } from '@/services/evaluations';
 import { useHome } from '@/services/home';
-import { levelOptions } from './levelOptions';
+import { commentLabel, levelOptions, longText } from './wording';
 
 function SelfAssessmentDialog({
   contractId,
@@ -27,7 +26,8 @@ function SelfAssessmentDialog({
   written?: SelfAssessment;
   onClose: () => void;
 }) {
-  const { t, say } = useWords();
+  const words = useWords();
+  const { t, say } = words;
   const form = useSchemaForm({
     schema: evaluationsApi.saveSelfAssessment.body,
     defaults: {
@@ -54,14 +54,7 @@ function SelfAssessmentDialog({
             label={say(areaWords[area])}
             options={levelOptions(say)}
           />
-          <TextField
-            form={form}
-            name={`comments.${area}`}
-            label={t('evaluations.comment', { area: say(areaWords[area]) })}
-            limit={limits.evaluationText}
-            multiline
-            optional
-          />
+          <TextField form={form} name={`comments.${area}`} label={commentLabel(area, words)} {...longText} optional />
         </Pile>
       ))}
     </FormDialog>
@@ -80,12 +73,14 @@ export function SelfAssessmentPrompt({ contractId }: { contractId: string }) {
       title={t('evaluations.self')}
       subtitle={t('evaluations.selfHelp', { date: formatDate(data.upcomingDueDate) })}
     >
-      <ActionButton
-        variant="outlined"
-        icon="edit"
-        label={t(written ? 'evaluations.selfEdit' : 'evaluations.selfWrite')}
-        onPress={() => setOpen(true)}
-      />
+      <ButtonGroup>
+        <ActionButton
+          variant="outlined"
+          icon="edit"
+          label={t(written ? 'evaluations.selfEdit' : 'evaluations.selfWrite')}
+          onPress={() => setOpen(true)}
+        />
+      </ButtonGroup>
       {open && <SelfAssessmentDialog contractId={contractId} written={written} onClose={() => setOpen(false)} />}
     </Panel>
   );

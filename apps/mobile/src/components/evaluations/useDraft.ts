@@ -7,7 +7,7 @@ import {
   type Evaluation,
   type EvaluationContent,
 } from '@laeretid/domain';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWords } from '@/i18n';
 import { ApiFailure, isOnline, refreshScreen } from '@/services/api';
 import { toast } from '@/services/device';
@@ -18,6 +18,11 @@ export type TypedDraft = { content: EvaluationContent; updatedAt: string };
 
 export const typedDraftKey = (id: string) => `evaluation.${id}`;
 
+const storedDraft = (evaluation: Evaluation): TypedDraft => ({
+  content: withFieldsFrom(evaluation, evaluation, contentFields),
+  updatedAt: evaluation.updatedAt,
+});
+
 /** The form shows what is typed on this device, or else what waits in the queue, or else what the server holds. */
 export function useDraft(evaluation: Evaluation) {
   const { t, explain } = useWords();
@@ -26,8 +31,17 @@ export function useDraft(evaluation: Evaluation) {
   const queued = useQueuedDraft(id);
   const [typed, setTyped] = useState(() => keptText<TypedDraft>(key));
   const [refused, setRefused] = useState(false);
-  const stored = withFieldsFrom(evaluation, evaluation, contentFields);
-  const { content, updatedAt } = typed ?? queued ?? { content: stored, updatedAt: evaluation.updatedAt };
+  const stored = storedDraft(evaluation).content;
+  const { content, updatedAt } = typed ?? queued ?? storedDraft(evaluation);
+
+  const edit = useCallback(
+    (change: (content: EvaluationContent) => Partial<EvaluationContent>) =>
+      setTyped((now) => {
+        const base = now ?? queued ?? storedDraft(evaluation);
+        return { updatedAt: base.updatedAt, content: { ...base.content, ...change(base.content) } };
+      }),
+    [queued, evaluation],
+  );
 
   useEffect(() => {
     if (typed) keepText(key, typed);
@@ -60,7 +74,8 @@ export function useDraft(evaluation: Evaluation) {
     content,
     stored,
     inConflict: refused || queued?.refusal?.kind === 'conflict',
-    edit: (changes: Partial<EvaluationContent>) => setTyped({ updatedAt, content: { ...content, ...changes } }),
+    hasUnsaved: !!typed,
+    edit,
     saveDraft: async () => {
       const outcome = await save();
       if (outcome) toast.done(t(outcome.sent ? 'common.saved' : 'offline.savedOnDevice'));

@@ -49,4 +49,17 @@ export const evaluations: typeof english = {
   'evaluations.unsavedHelp': 'Halvårsvurderingen kan ikke lenger endres. Dette finnes bare på denne enheten.',
   'evaluations.conflictHelp':
     'Teksten din er tatt vare på. Velg hva du vil beholde der de to er ulike, og lagre på nytt.',
+  'evaluations.one': 'Halvårsvurdering',
+  'evaluations.yours': 'Vurderingene dine',
+  'evaluations.allPeriods': 'Utvikling over tid',
+  'evaluations.rated': '{rated} av {total} områder vurdert',
+  'evaluations.notSaved': 'ikke lagret',
+  'evaluations.goalsHelp': 'Vises igjen ved neste vurdering.',
+  'evaluations.submitHelp':
+    'Lærlingen ser ingenting før du leverer. Etter det kan bare opplæringskontoret gjenåpne vurderingen.',
+  'evaluations.companySubmits': 'Du kan lagre et utkast. En kontaktperson i bedriften leverer det.',
+  'evaluations.yourComment': 'Din kommentar',
+  'evaluations.yourValue': 'Din egenvurdering: {value}',
+  'evaluations.withheld': 'Ikke klar til å leses',
+  'evaluations.withheldHelp': 'Opplæringskontoret kan ha gjenåpnet den. Du får et varsel når bedriften leverer den.',
 };

@@ -1,7 +1,8 @@
 import { evaluationsApi, type Contract, type EndpointInput, type EvaluationFilter } from '@laeretid/domain';
 import { listSource, readAhead, saveFile, send, usePagedList, useRead } from '../api';
 
-export const useEvaluations = (query: EvaluationFilter) => usePagedList(listSource(evaluationsApi.list, { query }));
+export const searchEvaluations = (query: EvaluationFilter) => listSource(evaluationsApi.list, { query });
+export const useEvaluations = (query: EvaluationFilter) => usePagedList(searchEvaluations(query));
 export const useEvaluation = (id: string) => useRead(evaluationsApi.get, { id });
 export const useContractEvaluations = (id: string) => useRead(evaluationsApi.ofContract, { id });
 export const submitEvaluation = (id: string, updatedAt: string) =>

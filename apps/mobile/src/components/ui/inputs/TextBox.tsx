@@ -26,6 +26,8 @@ export type TextBoxProps = InputProps<string> &
     kind?: keyof typeof kinds;
     /** Counts down near this length. Longer text is kept, so that a paste is never cut. */
     limit?: number;
+    /** Starts the count at this length instead. */
+    countFrom?: number;
     /** Called by Enter in a one-line box. */
     onEnter?: () => void;
     end?: ReactNode;
@@ -38,7 +40,7 @@ export function TextBox(props: TextBoxProps) {
   const [grownTo, setGrownTo] = useState(0);
   const secret = kind === 'password' || kind === 'newPassword';
 
-  const left = limit && value.length >= limit * 0.75 ? limit - value.length : undefined;
+  const left = limit && value.length >= (props.countFrom ?? limit * 0.75) ? limit - value.length : undefined;
   const counter =
     left === undefined
       ? undefined
