@@ -4,5 +4,10 @@ import { measures, space } from '@/theme';
 export function useViewport() {
   const { width } = useWindowDimensions();
   const isDesktop = width > measures.desktopAbove;
-  return { isDesktop, isRoomy: width >= measures.roomyFrom, gutter: isDesktop ? space.xxl : space.lg };
+  return {
+    isDesktop,
+    isNarrow: width < 360,
+    isRoomy: width >= measures.roomyFrom,
+    gutter: isDesktop ? space.xxl : space.lg,
+  };
 }

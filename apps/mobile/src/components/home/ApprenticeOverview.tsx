@@ -34,7 +34,6 @@ export function ApprenticeOverview({
           <Blank icon="contract" title={t('home.noContract.title')} message={t('home.noContract.message')} />
         </Panel>
       )}
-      {contract && isRunning(contract.status) && <SelfAssessmentPrompt contractId={contract.id} />}
       <Columns min={150} gap="md">
         {contract?.nextEvaluation && (
           <CounterTile
@@ -51,6 +50,7 @@ export function ApprenticeOverview({
           href="/messages"
         />
       </Columns>
+      {contract && isRunning(contract.status) && <SelfAssessmentPrompt contractId={contract.id} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   todayInOslo,
   type HomeContract,
 } from '@laeretid/domain';
+import { StyleSheet, View } from 'react-native';
 import { contractPill } from '@/components/contracts/ContractPill';
 import {
   ActionButton,
@@ -18,12 +19,15 @@ import {
   RowGroup,
   type PillProps,
 } from '@/components/ui';
+import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
+import { space } from '@/theme';
 
 function urgencyOf({ status, nextEvaluation }: HomeContract) {
   if (status !== 'active' || !nextEvaluation) return undefined;
-  if (nextEvaluation.status === 'overdue') return 'overdue';
-  return daysBetween(todayInOslo(), nextEvaluation.dueDate) <= dueSoonDays ? 'soon' : undefined;
+  const daysLeft = daysBetween(todayInOslo(), nextEvaluation.dueDate);
+  if (daysLeft < 0) return 'overdue';
+  return daysLeft <= dueSoonDays ? 'soon' : undefined;
 }
 
 const dueOrder = ({ status, nextEvaluation }: HomeContract) =>
@@ -36,7 +40,7 @@ export function CompanyOverview({ contracts, unreadMessages }: { contracts: Home
   const waiting = contracts.filter(urgencyOf);
   return (
     <>
-      <Columns min={150} gap="md">
+      <Columns min={130} gap="md">
         <CounterTile
           icon="evaluation"
           tone={waiting.some((contract) => urgencyOf(contract) === 'overdue') ? 'wrong' : 'attention'}
@@ -72,6 +76,7 @@ export function CompanyOverview({ contracts, unreadMessages }: { contracts: Home
 function ApprenticeRow({ contract }: { contract: HomeContract }) {
   const words = useWords();
   const { t, say } = words;
+  const { isRoomy } = useViewport();
   const { apprenticeId, apprenticeName, apprenticeDeleted, trade, status, nextEvaluation: next } = contract;
   const urgency = urgencyOf(contract);
   const pills: Record<'overdue' | 'soon', PillProps> = {
@@ -88,16 +93,22 @@ function ApprenticeRow({ contract }: { contract: HomeContract }) {
         urgency &&
         next?.id &&
         !apprenticeDeleted && (
-          <ActionButton
-            compact
-            variant="outlined"
-            icon="edit"
-            label={t('home.fillIn')}
-            spokenLabel={`${t('home.fillIn')}: ${apprenticeName}`}
-            href={`/evaluations/${next.id}`}
-          />
+          <View style={!isRoomy && styles.under}>
+            <ActionButton
+              compact
+              variant="outlined"
+              icon="edit"
+              label={t('home.fillIn')}
+              spokenLabel={`${t('home.fillIn')}: ${apprenticeName}`}
+              href={`/evaluations/${next.id}`}
+            />
+          </View>
         )
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  under: { marginTop: -space.sm, marginBottom: space.sm },
+});

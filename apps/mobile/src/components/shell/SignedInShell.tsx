@@ -1,6 +1,7 @@
 import { Slot, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useViewport } from '@/hooks/useViewport';
 import { useFreshPerson } from '@/services/accounts';
 import { palette } from '@/theme';
@@ -28,12 +29,13 @@ function useKeyboardShown() {
 export function SignedInShell() {
   const { isDesktop } = useViewport();
   const keyboardShown = useKeyboardShown();
+  const { bottom } = useSafeAreaInsets();
   useFreshPerson();
 
   return (
     <View style={[styles.fill, isDesktop && styles.beside]}>
       {isDesktop && <Sidebar />}
-      <View role="main" style={styles.fill}>
+      <View role="main" style={[styles.fill, isDesktop && !keyboardShown && { paddingBottom: bottom }]}>
         <Pages />
       </View>
       {!isDesktop && !keyboardShown && <TabBar />}

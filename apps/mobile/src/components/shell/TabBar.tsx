@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, Touch, Txt } from '@/components/ui';
+import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { corners, palette, space } from '@/theme';
 import { useDestinations } from './destinations';
@@ -9,6 +10,7 @@ import { destinationVia } from './Sidebar';
 export function TabBar() {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
+  const { isNarrow } = useViewport();
   const { tabs, currentTab } = useDestinations();
 
   return (
@@ -33,7 +35,13 @@ export function TabBar() {
                 </View>
               )}
             </View>
-            <Txt variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Txt
+              variant="caption"
+              color={ink}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+              style={isNarrow && styles.small}
+            >
               {t(tabLabel ?? label)}
             </Txt>
           </Touch>
@@ -56,6 +64,7 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   icon: { paddingHorizontal: space.md, paddingVertical: 3, borderRadius: corners.round },
+  small: { fontSize: 11 },
   here: { backgroundColor: palette.accentTint },
   badge: { position: 'absolute', top: -space.xs, left: 28 },
 });

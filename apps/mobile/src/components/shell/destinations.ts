@@ -27,6 +27,7 @@ const destinations: readonly Destination[] = [
   { href: '/grants', icon: 'grant', label: 'shell.grants', roles: adminOnly },
   { href: '/companies', icon: 'company', label: 'shell.companies', roles: adminOnly },
   { href: '/messages', icon: 'message', label: 'shell.messages', roles, Badge: MessagesBadge },
+  { href: '/follow-up', icon: 'followUp', label: 'shell.followUp', roles: ['company_contact'] },
   { href: '/notices', icon: 'notice', label: 'shell.notices', roles, Badge: NoticesBadge },
   { href: '/people', icon: 'people', label: 'shell.people', roles: adminOnly },
   { href: '/deletion-requests', icon: 'privacy', label: 'shell.deletionRequests', roles: adminOnly },

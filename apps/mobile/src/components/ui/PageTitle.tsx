@@ -26,7 +26,7 @@ export function goBack(fallback: Href) {
 
 export function PageTitle({ title, subtitle, pill, back, actions }: PageTitleProps) {
   const { t } = useWords();
-  const { isRoomy } = useViewport();
+  const { isRoomy, isNarrow } = useViewport();
 
   useFocusEffect(
     useCallback(() => {
@@ -49,7 +49,12 @@ export function PageTitle({ title, subtitle, pill, back, actions }: PageTitlePro
       <View style={[styles.line, isRoomy && styles.beside]}>
         <View style={[styles.titles, isRoomy && styles.grow]}>
           <Inline gap="md">
-            <Txt variant="title" heading={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+            <Txt
+              variant="title"
+              heading={1}
+              maxFontSizeMultiplier={1.4}
+              style={[styles.title, isNarrow && styles.small]}
+            >
               {title}
             </Txt>
             {pill && <Pill {...pill} />}
@@ -73,5 +78,7 @@ const styles = StyleSheet.create({
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   titles: { gap: space.xs },
   grow: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  // Keeps a long Norwegian word on one line.
+  small: { fontSize: 27, lineHeight: 33 },
   title: { maxWidth: '100%' },
 });

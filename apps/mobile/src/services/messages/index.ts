@@ -8,8 +8,10 @@ const THREAD_POLL_MS = 5_000;
 /** A screen that comes back into focus reads again at once, and one underneath another does not poll. */
 const usePolling = (refetchInterval: number) => ({ enabled: useIsFocused(), refetchInterval, staleTime: 0 });
 
+export const searchThreads = (participantId?: string) => listSource(threadsApi.list, { query: { participantId } });
+
 export const useThreads = (participantId?: string) =>
-  usePagedList(listSource(threadsApi.list, { query: { participantId } }), usePolling(LIST_POLL_MS));
+  usePagedList(searchThreads(participantId), usePolling(LIST_POLL_MS));
 
 export const useThread = (id: string) => useRead(threadsApi.get, { id }, usePolling(LIST_POLL_MS));
 

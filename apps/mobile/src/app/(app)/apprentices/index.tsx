@@ -1,5 +1,6 @@
-import { contractStatuses, contractStatusWords, type ContractStatus } from '@laeretid/domain';
+import { adminOnly, contractStatuses, contractStatusWords, type ContractStatus } from '@laeretid/domain';
 import { contractPill } from '@/components/contracts/ContractPill';
+import { CompanyApprentices } from '@/components/people/CompanyApprentices';
 import { unusualAccessPill } from '@/components/people/pills';
 import { OnlyFor } from '@/components/shell';
 import { ActionButton, Filters, ListPage, ListRow, RecordBox, SelectBox } from '@/components/ui';
@@ -12,77 +13,79 @@ import { usePeople } from '@/services/people';
 type ApprenticeFilters = { q: string; companyId: string; status: ContractStatus | 'none'; mine: 'true' };
 
 export default function ApprenticesScreen() {
+  if (useMe().role === 'company_contact') return <CompanyApprentices />;
+  return (
+    <OnlyFor roles={adminOnly}>
+      <OfficeApprentices />
+    </OnlyFor>
+  );
+}
+
+function OfficeApprentices() {
   const words = useWords();
   const { t, say } = words;
-  const isAdmin = useMe().role === 'admin';
   const [{ q, companyId, status, mine }, setFilters] = useUrlFilters<ApprenticeFilters>();
   const apprentices = usePeople({ role: 'apprentice', q, companyId, contractStatus: status, mine });
   const company = useCompany(companyId).data;
   const active = [companyId, status, mine].filter(Boolean).length;
 
   return (
-    <OnlyFor roles={['admin', 'company_contact']}>
-      <ListPage
-        title={t('shell.apprentices')}
-        actions={isAdmin && <ActionButton icon="add" label={t('people.addApprentice')} href="/apprentices/new" />}
-        list={apprentices}
-        filtered={!!q || active > 0}
-        empty={{
-          icon: 'apprentice',
-          title: t('home.empty.title'),
-          message: t(isAdmin ? 'people.noApprentices' : 'home.empty.company_contact'),
-          action: isAdmin && <ActionButton variant="outlined" icon="upload" label={t('home.import')} href="/import" />,
-        }}
-        renderRow={(person) => (
-          <ListRow
-            title={person.name}
-            subtitle={[person.trade, isAdmin && person.companyName].filter(Boolean).join(' · ')}
-            pills={[
-              unusualAccessPill(person, words),
-              person.contractStatus
-                ? contractPill(person.contractStatus, words)
-                : { label: t('people.noContract'), tone: 'attention' },
-            ]}
-            href={`/apprentices/${person.id}`}
-          />
-        )}
+    <ListPage
+      title={t('shell.apprentices')}
+      actions={<ActionButton icon="add" label={t('people.addApprentice')} href="/apprentices/new" />}
+      list={apprentices}
+      filtered={!!q || active > 0}
+      empty={{
+        icon: 'apprentice',
+        title: t('home.empty.title'),
+        message: t('people.noApprentices'),
+        action: <ActionButton variant="outlined" icon="upload" label={t('home.import')} href="/import" />,
+      }}
+      renderRow={(person) => (
+        <ListRow
+          title={person.name}
+          subtitle={[person.trade, person.companyName].filter(Boolean).join(' · ')}
+          pills={[
+            unusualAccessPill(person, words),
+            person.contractStatus
+              ? contractPill(person.contractStatus, words)
+              : { label: t('people.noContract'), tone: 'attention' },
+          ]}
+          href={`/apprentices/${person.id}`}
+        />
+      )}
+    >
+      <Filters
+        search={{ label: t('people.search'), value: q, onChange: (q) => setFilters({ q }) }}
+        active={active}
+        onClear={() => setFilters({ companyId: '', status: '', mine: '' })}
       >
-        {isAdmin ? (
-          <Filters
-            search={{ label: t('people.search'), value: q, onChange: (q) => setFilters({ q }) }}
-            active={active}
-            onClear={() => setFilters({ companyId: '', status: '', mine: '' })}
-          >
-            <RecordBox
-              label={t('companies.one')}
-              emptyLabel={t('common.all')}
-              search={searchCompanies}
-              valueName={company?.name}
-              value={companyId ?? ''}
-              onChange={(companyId) => setFilters({ companyId })}
-            />
-            <SelectBox<ApprenticeFilters['status']>
-              label={t('common.status')}
-              emptyLabel={t('common.all')}
-              options={[
-                ...contractStatuses.map((value) => ({ value, label: say(contractStatusWords[value]) })),
-                { value: 'none', label: t('people.noContract') },
-              ]}
-              value={status ?? ''}
-              onChange={(status) => setFilters({ status })}
-            />
-            <SelectBox<'true'>
-              label={t('people.responsible')}
-              emptyLabel={t('common.all')}
-              options={[{ value: 'true', label: t('people.mine') }]}
-              value={mine ?? ''}
-              onChange={(mine) => setFilters({ mine })}
-            />
-          </Filters>
-        ) : (
-          <Filters search={{ label: t('people.search'), value: q, onChange: (q) => setFilters({ q }) }} />
-        )}
-      </ListPage>
-    </OnlyFor>
+        <RecordBox
+          label={t('companies.one')}
+          emptyLabel={t('common.all')}
+          search={searchCompanies}
+          valueName={company?.name}
+          value={companyId ?? ''}
+          onChange={(companyId) => setFilters({ companyId })}
+        />
+        <SelectBox<ApprenticeFilters['status']>
+          label={t('common.status')}
+          emptyLabel={t('common.all')}
+          options={[
+            ...contractStatuses.map((value) => ({ value, label: say(contractStatusWords[value]) })),
+            { value: 'none', label: t('people.noContract') },
+          ]}
+          value={status ?? ''}
+          onChange={(status) => setFilters({ status })}
+        />
+        <SelectBox<'true'>
+          label={t('people.responsible')}
+          emptyLabel={t('common.all')}
+          options={[{ value: 'true', label: t('people.mine') }]}
+          value={mine ?? ''}
+          onChange={(mine) => setFilters({ mine })}
+        />
+      </Filters>
+    </ListPage>
   );
 }
