@@ -1,4 +1,4 @@
-import { addDays, addMonths, evaluationsApi, homeApi, todayInOslo } from '@laeretid/domain';
+import { addDays, addMonths, evaluationsApi, todayInOslo } from '@laeretid/domain';
 import { allRatings, expect, fillAndSubmit, test } from './support';
 
 test('acceptance 4: incomplete submit', async ({ office, openAs }) => {
@@ -38,10 +38,12 @@ test('acceptance 6: overdue', async ({ server, office, openAs }) => {
   });
   const [{ id }] = await office.evaluationsOf(contract);
   await office.admin.call(evaluationsApi.move, { id, body: { dueDate: addDays(today, -1) } });
-  expect(await office.admin.call(homeApi.get)).toMatchObject({ overdueEvaluations: 0 });
+  const page = await openAs(office.admin);
+  const counter = 'a[href="/evaluations?due=overdue"]';
+  await expect(page.locator(counter)).toContainText('0');
   await server.runDailyJob();
-  expect(await office.admin.call(homeApi.get)).toMatchObject({ overdueEvaluations: 1 });
-  const page = await openAs(office.admin, '/evaluations?due=overdue');
+  await expect((await openAs(office.admin)).locator(counter)).toContainText('1');
+  await page.locator(counter).click();
   await expect(page.getByRole('link', { name: /Emma Solberg/ })).toContainText('Overdue');
 });
 
