@@ -1,6 +1,10 @@
+import type { Page } from '@playwright/test';
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { evaluationsApi, followUpApi, todayInOslo } from '@laeretid/domain';
 import { expect, expectAccessible, startTestServer, test, webRoot } from './support';
+
+// `waitForFunction` evaluates its text inside the page, which the content security policy forbids.
+const until = (page: Page, condition: string) => expect.poll(() => page.evaluate(`Boolean(${condition})`)).toBe(true);
 
 test('a queue in the first stored format survives an offline reload, and a refused item does not block the rest', async ({
   office,
@@ -9,7 +13,7 @@ test('a queue in the first stored format survives an offline reload, and a refus
   const { contact, contract } = await office.addApprenticeship();
   const [evaluation] = await office.evaluationsOf(contract);
   const page = await openAs(contact, '/', { width: 390 });
-  await page.waitForFunction(`navigator.serviceWorker.controller && localStorage['laeretid.cache']?.includes('/home')`);
+  await until(page, `navigator.serviceWorker.controller && localStorage['laeretid.cache']?.includes('/home')`);
   await page.context().setOffline(true);
 
   // As the first release stores them. A phone may hold these through any later release, so never edit their shape.
@@ -64,7 +68,8 @@ test('a note with an attachment is written offline on a page never opened, and a
 }) => {
   const { contact, apprentice } = await office.addApprenticeship();
   const page = await openAs(contact, '/', { width: 390 });
-  await page.waitForFunction(
+  await until(
+    page,
     `navigator.serviceWorker.controller && localStorage['laeretid.cache']?.includes('/follow-up-notes')`,
   );
   await page.context().setOffline(true);
@@ -93,7 +98,8 @@ test('acceptance 10: offline draft', async ({ office, openAs }) => {
   const { contact, contract } = await office.addApprenticeship();
   const [{ id }] = await office.evaluationsOf(contract);
   const page = await openAs(contact, '/', { width: 390 });
-  await page.waitForFunction(
+  await until(
+    page,
     `navigator.serviceWorker.controller && localStorage['laeretid.cache']?.includes('"/evaluations/:id",{"id":"${id}"')`,
   );
   await page.context().setOffline(true);
@@ -103,7 +109,8 @@ test('acceptance 10: offline draft', async ({ office, openAs }) => {
   for (const summary of ['Første utkast', 'Andre utkast']) {
     await page.getByLabel('Summary').fill(summary);
     await page.getByRole('button', { name: 'Save draft' }).click();
-    await page.waitForFunction(
+    await until(
+      page,
       `Object.entries(localStorage).some(([key, item]) => key.includes('.queue.') && item.includes('${summary}'))`,
     );
   }
@@ -154,7 +161,7 @@ test('a repeat visit fetches none of the app, and a new release is picked up', a
   await cp(webRoot, folder, { recursive: true, filter: (name) => !/\.(br|gz)$/.test(name) });
   const server = await startTestServer({ webRoot: folder });
   await page.goto(server.url);
-  await page.waitForFunction('navigator.serviceWorker.controller');
+  await until(page, 'navigator.serviceWorker.controller');
 
   const fetched: string[] = [];
   page.on('response', (response) => response.fromServiceWorker() || fetched.push(new URL(response.url()).pathname));
