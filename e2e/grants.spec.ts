@@ -20,7 +20,11 @@ test('acceptance 7: grant amount', async ({ office, openAs }) => {
   await inDialog(page, 'Save').click();
   await expect(page.getByText('kr 10 000,00 a month')).toBeVisible();
 
-  await office.admin.call(contractsApi.activate, { id: draft.id });
+  await page.goto(`/contracts/${draft.id}`);
+  await button(page, 'Activate').click();
+  await expect(page.getByText('Effect on grants')).toBeVisible();
+  await inDialog(page, 'Activate').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.goto(`/apprentices/${apprentice.id}/grants`);
 
   const first = page.getByRole('group', { name: 'September 2025' });

@@ -17,8 +17,6 @@ export const common = {
   'common.search': 'Search',
   'common.choose': 'Choose…',
   'common.all': 'All',
-  'common.yes': 'Yes',
-  'common.no': 'No',
   'common.name': 'Name',
   'common.email': 'E-mail',
   'common.phone': 'Phone',

@@ -2,7 +2,6 @@ import type { Catalogue } from '../catalogue';
 
 export const followUp = {
   'followUp.title': 'Follow-up',
-  'followUp.log': 'Follow-up log',
   'followUp.note': 'Note',
   'followUp.newNote': 'New note',
   'followUp.newComment': 'Write a comment',

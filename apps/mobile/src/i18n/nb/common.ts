@@ -17,8 +17,6 @@ export const common: typeof english = {
   'common.search': 'Søk',
   'common.choose': 'Velg …',
   'common.all': 'Alle',
-  'common.yes': 'Ja',
-  'common.no': 'Nei',
   'common.name': 'Navn',
   'common.email': 'E-post',
   'common.phone': 'Telefon',

@@ -2,7 +2,6 @@ import type { followUp as english } from '../en/follow-up';
 
 export const followUp: typeof english = {
   'followUp.title': 'Oppfølging',
-  'followUp.log': 'Oppfølgingslogg',
   'followUp.note': 'Notat',
   'followUp.newNote': 'Nytt notat',
   'followUp.newComment': 'Skriv en kommentar',

@@ -32,7 +32,12 @@ function OfficeApprentices() {
   return (
     <ListPage
       title={t('shell.apprentices')}
-      actions={<ActionButton icon="add" label={t('people.addApprentice')} href="/apprentices/new" />}
+      actions={
+        <>
+          <ActionButton icon="add" label={t('people.addApprentice')} href="/apprentices/new" />
+          <ActionButton variant="outlined" icon="upload" label={t('imports.title')} href="/import" />
+        </>
+      }
       list={apprentices}
       filtered={!!q || active > 0}
       empty={{
