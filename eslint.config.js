@@ -39,7 +39,7 @@ export default defineConfig(
     ),
   },
   {
-    files: ['**/*.{ts,tsx,mjs}', '*.js'],
+    files: ['**/*.{ts,tsx,mts,mjs}', '*.js'],
     extends: [typescript.configs.recommended],
     rules: {
       eqeqeq: 'error',

@@ -1,5 +1,5 @@
-import { roles } from '@laeretid/domain';
-import type { Page } from '@playwright/test';
+import { areas, evaluationsApi, roles } from '@laeretid/domain';
+import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
 import { expectLoaded, publicPaths, screensOf, tooWide, visit } from './support/screens';
 
@@ -35,3 +35,28 @@ for (const device of [
     });
   }
 }
+
+test('an evaluation can be opened, filled in and submitted by keyboard alone', async ({ office, openAs }) => {
+  const { contact, contract } = await office.addApprenticeship();
+  const [{ id }] = await office.evaluationsOf(contract);
+  const page = await openAs(contact, '/evaluations');
+  const pressOn = async (control: Locator, key: string) => {
+    await expect(control).toBeVisible();
+    for (
+      let tabs = 0;
+      tabs < 40 && !(await control.evaluate((element) => element === document.activeElement));
+      tabs++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(control).toBeFocused();
+    await expect(control).not.toHaveCSS('outline-style', 'none');
+    await page.keyboard.press(key);
+  };
+
+  await pressOn(page.getByRole('link', { name: /Period 1/ }), 'Enter');
+  for (const index of areas.keys()) await pressOn(page.getByRole('radio', { name: /As expected/ }).nth(index), 'Space');
+  await pressOn(page.getByRole('button', { name: 'Submit', exact: true }), 'Enter');
+
+  await expect.poll(async () => (await contact.call(evaluationsApi.get, { id })).status).toBe('submitted');
+});

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import {
   addDays,
   addMonths,
@@ -8,7 +9,8 @@ import {
   todayInOslo,
 } from '@laeretid/domain';
 import type { Page } from '@playwright/test';
-import { expect, fillAndSubmit, test } from './support';
+import sharp from 'sharp';
+import { expect, fillAndSubmit, sheetsOf, test } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, label: string) => page.getByRole('textbox', { name: label, exact: true });
@@ -129,4 +131,55 @@ test('a running contract shows what it skips, and a new percentage asks from whe
   await expect(page.getByText('What saving will change')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText(/80 % from March 2026/)).toBeVisible();
+});
+
+test('a scan is attached and opened, the list is exported, and the company goes once its contract is cancelled', async ({
+  office,
+  openAs,
+}) => {
+  const { contract, company, contact } = await office.addApprenticeship();
+  const page = await openAs(office.admin, `/contracts/${contract.id}/edit`);
+  const buffer = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'white' } })
+    .png()
+    .toBuffer();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose file').click();
+  await (await chooser).setFiles({ name: 'kontrakt.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Remove the attachment')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect(page).not.toHaveURL(/edit/);
+
+  const phone = await openAs(contact, `/contracts/${contract.id}`, { width: 390 });
+  await phone.getByRole('button', { name: /^Open / }).click();
+  await expect(phone.getByRole('dialog').locator('img[src^="blob:"], img[src^="data:"]')).toBeAttached();
+
+  await page.goto('/contracts?status=active');
+  const download = page.waitForEvent('download');
+  await button(page, 'Export').click();
+  const [sheet] = await sheetsOf(await readFile(await (await download).path()));
+  expect(sheet.data[1]).toContain('Emma Solberg');
+
+  await page.goto(`/contracts/${contract.id}`);
+  await button(page, 'Cancel contract').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('textbox', { name: /^Reason/ })
+    .fill('Flytter.');
+  await confirm(page, 'Cancel contract');
+  await expect(page.getByText('Flytter.').first()).toBeVisible();
+
+  await page.goto(`/people/${contact.id}`);
+  await button(page, 'Deactivate').click();
+  await confirm(page, 'Deactivate');
+  await button(page, 'Reactivate').click();
+  await expect(button(page, 'Deactivate')).toBeVisible();
+
+  await page.goto(`/companies/${company.id}`);
+  await page.getByRole('button', { name: /^Delete/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await expect(page.getByText('No companies yet')).toBeVisible();
 });
