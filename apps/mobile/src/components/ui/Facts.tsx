@@ -31,6 +31,6 @@ export function Facts({ items }: { items: readonly (Fact | false)[] }) {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
-  fact: { gap: 2, paddingRight: space.md, alignItems: 'flex-start' },
+  fact: { minWidth: 148, gap: 2, paddingRight: space.md, alignItems: 'flex-start' },
   value: { maxWidth: '100%', fontWeight: '500' },
 });

@@ -18,7 +18,7 @@ export const grants: typeof english = {
   'grants.month': 'Måned',
   'grants.halfYear': 'Halvår',
   'grants.total': 'Sum',
-  'grants.received': 'Innbetalt',
+  'grants.received': 'Faktisk mottatt',
   'grants.difference': 'Differanse',
   'grants.outstanding': 'Utestående',
   'grants.pdf': 'PDF',
