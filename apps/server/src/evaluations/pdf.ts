@@ -6,7 +6,7 @@ import {
   formatDate,
   formatTimestamp,
   isSubmitted,
-  levelWords,
+  levelInWords,
   refuse,
   type Assessment,
   type Evaluation,
@@ -57,8 +57,7 @@ const words = {
 
 const section = (subheading: string, text?: string | null): PdfBlock[] => (text ? [{ subheading }, { text }] : []);
 
-const inWords = (level: Level | undefined, language: Language) =>
-  level ? `${level} – ${levelWords[level][language]}` : '–';
+const inWords = (level: Level | undefined, language: Language) => (level ? levelInWords(level)[language] : '–');
 
 /** The levels, the texts, and who submitted and acknowledged when. */
 export function evaluationBlocks(assessment: Assessment, language: Language): PdfBlock[] {

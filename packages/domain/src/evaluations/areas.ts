@@ -22,6 +22,11 @@ export const levelWords: Record<Level, Phrase> = {
   4: { en: 'Above expectation', nb: 'Over forventning' },
 };
 
+export function levelInWords(level: Level): Phrase {
+  const { en, nb } = levelWords[level];
+  return { en: `${level} – ${en}`, nb: `${level} – ${nb}` };
+}
+
 export type Ratings = Partial<Record<Area, Level>>;
 export type AreaComments = Partial<Record<Area, string>>;
 

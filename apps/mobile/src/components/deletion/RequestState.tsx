@@ -1,10 +1,10 @@
-import { formatDate, rightToComplain, todayInOslo, type DeletionRequest } from '@laeretid/domain';
+import { dayInOslo, formatDate, rightToComplain, type DeletionRequest } from '@laeretid/domain';
 import { ActionButton, Callout, confirm } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { withdrawRequest } from '@/services/deletion';
 import { toast } from '@/services/device';
 
-export const dayOf = (timestamp: string) => formatDate(todayInOslo(new Date(timestamp)));
+export const dayOf = (timestamp: string) => formatDate(dayInOslo(timestamp));
 
 export function WithdrawButton({ request, onWithdrawn }: { request: DeletionRequest; onWithdrawn?: () => void }) {
   const { t } = useWords();
