@@ -3,6 +3,7 @@ import { SelfAssessmentPrompt } from '@/components/evaluations/SelfAssessmentPro
 import { ActionButton, Blank, ButtonGroup, Columns, CounterTile, Panel, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { ContractCard } from './ContractCard';
+import { UnreadTile } from './UnreadTile';
 
 export function ApprenticeOverview({
   contracts,
@@ -42,13 +43,7 @@ export function ApprenticeOverview({
             href="/evaluations"
           />
         )}
-        <CounterTile
-          icon="message"
-          tone="info"
-          label={t('home.unreadMessages')}
-          value={unreadMessages}
-          href="/messages"
-        />
+        <UnreadTile count={unreadMessages} />
       </Columns>
       {contract && isRunning(contract.status) && <SelfAssessmentPrompt contractId={contract.id} />}
     </>

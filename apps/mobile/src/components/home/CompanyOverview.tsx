@@ -22,6 +22,7 @@ import {
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { space } from '@/theme';
+import { UnreadTile } from './UnreadTile';
 
 function urgencyOf({ status, nextEvaluation }: HomeContract) {
   if (status !== 'active' || !nextEvaluation) return undefined;
@@ -48,13 +49,7 @@ export function CompanyOverview({ contracts, unreadMessages }: { contracts: Home
           value={waiting.length}
           href="/evaluations"
         />
-        <CounterTile
-          icon="message"
-          tone="info"
-          label={t('home.unreadMessages')}
-          value={unreadMessages}
-          href="/messages"
-        />
+        <UnreadTile count={unreadMessages} />
       </Columns>
       {contracts.length === 0 ? (
         <Panel>

@@ -5,10 +5,19 @@ import { AddCompanyDialog } from '@/components/companies/CompanyDialog';
 import { AttentionPanel } from '@/components/contracts/AttentionPanel';
 import { ActionButton, Blank, Columns, CounterTile, ListRow, Panel, RowGroup } from '@/components/ui';
 import { useWords } from '@/i18n';
+import { PendingDeletions } from './PendingDeletions';
+import { UnreadTile } from './UnreadTile';
 
 export function OfficeOverview({ home }: { home: OfficeHome }) {
   const { t } = useWords();
-  if (!home.hasApprentices) return <EmptyOffice hasCompanies={home.hasCompanies} />;
+  if (!home.hasApprentices) {
+    return (
+      <>
+        <PendingDeletions />
+        <EmptyOffice hasCompanies={home.hasCompanies} />
+      </>
+    );
+  }
   return (
     <>
       <Columns min={150} gap="md">
@@ -39,14 +48,9 @@ export function OfficeOverview({ home }: { home: OfficeHome }) {
           value={home.grantPeriodsAwaitingClaim}
           href="/grants/claim"
         />
-        <CounterTile
-          icon="message"
-          tone="info"
-          label={t('home.unreadMessages')}
-          value={home.unreadMessages}
-          href="/messages"
-        />
+        <UnreadTile count={home.unreadMessages} />
       </Columns>
+      <PendingDeletions />
       <AttentionPanel />
     </>
   );
