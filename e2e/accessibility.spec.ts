@@ -57,6 +57,7 @@ test('an evaluation can be opened, filled in and submitted by keyboard alone', a
   await pressOn(page.getByRole('link', { name: /Period 1/ }), 'Enter');
   for (const index of areas.keys()) await pressOn(page.getByRole('radio', { name: /As expected/ }).nth(index), 'Space');
   await pressOn(page.getByRole('button', { name: 'Submit', exact: true }), 'Enter');
+  await pressOn(page.getByRole('dialog').getByRole('button', { name: 'Submit' }), 'Enter');
 
   await expect.poll(async () => (await contact.call(evaluationsApi.get, { id })).status).toBe('submitted');
 });

@@ -14,6 +14,7 @@ test('acceptance 4: incomplete submit', async ({ office, openAs }) => {
 
   await area('Safety').getByText('On the way').click();
   await page.getByRole('button', { name: 'Submit' }).click();
+  await page.getByRole('dialog', { name: 'Submit the evaluation?' }).getByRole('button', { name: 'Submit' }).click();
   await expect(page.getByText(/, Geir Haugen/)).toBeVisible();
 });
 

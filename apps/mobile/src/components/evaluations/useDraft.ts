@@ -8,6 +8,7 @@ import {
   type EvaluationContent,
 } from '@laeretid/domain';
 import { useCallback, useEffect, useState } from 'react';
+import { confirm } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { ApiFailure, isOnline, refreshScreen } from '@/services/api';
 import { toast } from '@/services/device';
@@ -82,6 +83,12 @@ export function useDraft(evaluation: Evaluation) {
     },
     submit: async () => {
       if (!isOnline()) throw new ApiFailure('offline');
+      const agreed = await confirm({
+        title: t('evaluations.submitTitle'),
+        message: t('evaluations.submitMessage', { name: label }),
+        confirmLabel: t('evaluations.submit'),
+      });
+      if (!agreed) return;
       const outcome = await save();
       if (!outcome) return;
       if (!outcome.sent) throw new ApiFailure('offline');

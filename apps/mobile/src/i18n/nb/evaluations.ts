@@ -55,8 +55,10 @@ export const evaluations: typeof english = {
   'evaluations.rated': '{rated} av {total} områder vurdert',
   'evaluations.notSaved': 'ikke lagret',
   'evaluations.goalsHelp': 'Vises igjen ved neste vurdering.',
-  'evaluations.submitHelp':
-    'Lærlingen ser ingenting før du leverer. Etter det kan bare opplæringskontoret gjenåpne vurderingen.',
+  'evaluations.submitHelp': 'Lærlingen ser ingenting før du leverer.',
+  'evaluations.submitTitle': 'Levere vurderingen?',
+  'evaluations.submitMessage':
+    'Da kan {name} lese den, og du kan ikke endre den uten at opplæringskontoret gjenåpner den.',
   'evaluations.companySubmits': 'Du kan lagre et utkast. En kontaktperson i bedriften leverer det.',
   'evaluations.yourComment': 'Din kommentar',
   'evaluations.yourValue': 'Din egenvurdering: {value}',
