@@ -1,5 +1,6 @@
 export { corners } from './corners';
-export { lettering } from './lettering';
+export { greatestScales, lettering, textSize } from './lettering';
 export { measures } from './measures';
 export { palette, tones, type Tone } from './palette';
 export { space } from './space';
+export { textScale } from './textScale';

@@ -18,3 +18,15 @@ body {
   outline-width: 3px;
   outline-offset: 2px;
 }
+
+/* The title takes the focus only as a place to go on from. */
+h1:focus-visible {
+  outline-style: none;
+}
+
+/* Large text on a phone leaves lines shorter than some Norwegian words. */
+@media (max-width: 18em) {
+  body {
+    hyphens: auto;
+  }
+}

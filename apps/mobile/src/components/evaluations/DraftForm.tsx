@@ -18,7 +18,7 @@ function DraftButtons({ draft, onSubmit }: { draft: Draft; onSubmit?: () => unkn
   const rated = areas.length - unratedAreas(draft.content.ratings).length;
   return (
     <View style={[styles.footer, isRoomy && styles.beside]}>
-      <Txt variant="supporting" maxFontSizeMultiplier={1.2} style={isRoomy && styles.grow}>
+      <Txt variant="supporting" style={isRoomy && styles.grow}>
         {t('evaluations.rated', { rated, total: areas.length })}
         {draft.hasUnsaved && ` · ${t('evaluations.notSaved')}`}
       </Txt>
@@ -104,6 +104,6 @@ export function DraftForm(props: EvaluationInContract) {
 const styles = StyleSheet.create({
   footer: { gap: space.xs },
   beside: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  buttons: { flexDirection: 'row', gap: space.sm },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
 });

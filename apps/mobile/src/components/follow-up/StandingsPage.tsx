@@ -68,13 +68,17 @@ export function StandingsPage() {
               </Txt>
             </View>
           )}
-          <StandingRow standing={row} showsCompany={!byCompany} />
+          <StandingRow standing={row} showsCompany={isAdmin && !byCompany} />
         </>
       )}
     >
       {isAdmin && <OfficeTabs />}
       <Filters
-        search={{ label: t('followUp.searchStandings'), value: q, onChange: (q) => setFilters({ q }) }}
+        search={{
+          label: t(isAdmin ? 'followUp.searchStandings' : 'common.search'),
+          value: q,
+          onChange: (q) => setFilters({ q }),
+        }}
         active={[mine, flagged, byCompany].filter(Boolean).length}
         onClear={() => setFilters({ mine: '', flagged: '', byCompany: '' })}
       >

@@ -82,7 +82,7 @@ export function DateField<Values extends FieldValues, Body>({
 }: FieldProps<Values, Body, InputProps<string>>) {
   return (
     <Bound form={form} name={name} blank="">
-      {(wiring) => <DateBox {...props} {...wiring} />}
+      {(wiring) => <DateBox onEnter={form.submit} {...props} {...wiring} />}
     </Bound>
   );
 }

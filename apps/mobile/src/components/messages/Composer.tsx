@@ -9,10 +9,11 @@ import { ActionButton, Pile, Txt } from '@/components/ui';
 import { inputStyles } from '@/components/ui/inputs/Labelled';
 import { useWords } from '@/i18n';
 import { sendMessage } from '@/services/messages';
-import { lettering, measures, palette, space } from '@/theme';
+import { lettering, palette, space, textScale } from '@/theme';
 import { useAttemptId } from './useAttemptId';
 
-const TALLEST = 5 * lettering.body.lineHeight + 2 * space.md;
+const ONE_LINE = 24 * textScale + 2 * space.md + 2;
+const TALLEST = 140;
 
 /** One line until the text needs more, so that the thread stays in sight above the keyboard. */
 export function Composer({ threadId, onSent }: { threadId: string; onSent: () => void }) {
@@ -74,7 +75,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
                   inputStyles.box,
                   inputStyles.text,
                   styles.input,
-                  { height: Math.min(Math.max(value ? textHeight : 0, measures.control), TALLEST) },
+                  { height: Math.min(Math.max(value ? textHeight : 0, ONE_LINE), TALLEST) },
                 ]}
               />
               <ActionButton

@@ -2,13 +2,14 @@ import type { Message, OpenedThread } from '@laeretid/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton, Callout, goBack, QueryGate, Txt } from '@/components/ui';
 import { useColumn } from '@/components/ui/PageFrame';
+import { useWindowTitle } from '@/hooks/useWindowTitle';
 import { useWords } from '@/i18n';
 import { useIsOnline, useMe } from '@/services/api';
 import { markRead, useMessages } from '@/services/messages';
-import { palette, space } from '@/theme';
+import { palette, space, textScale } from '@/theme';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 import { namesOfOthers } from './ThreadRow';
@@ -33,6 +34,19 @@ export function ThreadView({ thread }: { thread: OpenedThread }) {
   const list = useRef<FlashListRef<Message>>(null);
   const messages = useMessages(thread.id);
   useMarkRead(thread, messages.data);
+  useWindowTitle(thread.subject);
+  // In a low window, or with large text, the heading would leave the messages no room.
+  const isLow = useWindowDimensions().height < 600 * textScale;
+  const about = (
+    <>
+      <Txt variant="label" numberOfLines={isLow ? undefined : 2}>
+        {namesOfOthers(thread, me.id)}
+      </Txt>
+      <Txt variant="supporting">
+        {t('messages.officeReads')} {!thread.participantIds.includes(me.id) && t('messages.joins')}
+      </Txt>
+    </>
+  );
 
   return (
     <View style={styles.page}>
@@ -49,12 +63,7 @@ export function ThreadView({ thread }: { thread: OpenedThread }) {
             <Txt variant="section" heading={1} numberOfLines={2}>
               {thread.subject}
             </Txt>
-            <Txt variant="label" numberOfLines={2}>
-              {namesOfOthers(thread, me.id)}
-            </Txt>
-            <Txt variant="supporting">
-              {t('messages.officeReads')} {!thread.participantIds.includes(me.id) && t('messages.joins')}
-            </Txt>
+            {!isLow && about}
           </View>
         </View>
       </View>
@@ -71,7 +80,8 @@ export function ThreadView({ thread }: { thread: OpenedThread }) {
                 </View>
               )}
               ListHeaderComponent={
-                <View style={styles.earlier}>
+                <View style={[column, styles.earlier]}>
+                  {isLow && about}
                   {messages.hasMore && (
                     <ActionButton
                       variant="text"

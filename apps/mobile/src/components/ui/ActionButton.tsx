@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
 import { reportFailure } from '@/services/api';
-import { corners, measures, palette, space, tones } from '@/theme';
+import { corners, measures, palette, space, textScale, tones } from '@/theme';
 import { Glyph } from './Glyph';
 import type { GlyphName } from './glyphs';
 import { Touch } from './Touch';
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: measures.control,
     maxWidth: '100%',
-    paddingHorizontal: space.xl,
+    paddingHorizontal: space.xl / textScale,
     paddingVertical: space.sm,
     borderWidth: 1,
     borderRadius: corners.control,
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: measures.touch, paddingHorizontal: space.md },
   square: { minHeight: measures.touch, width: measures.touch, paddingHorizontal: 0 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
   disabled: { opacity: 0.45 },
   tinted: { backgroundColor: palette.accentTint },
   dimmed: { filter: 'brightness(0.9)' },

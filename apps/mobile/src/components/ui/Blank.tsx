@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useWords } from '@/i18n';
-import { corners, palette, space } from '@/theme';
+import { corners, palette, space, textScale } from '@/theme';
 import { ButtonGroup } from './ActionButton';
 import { Glyph } from './Glyph';
 import type { GlyphName } from './glyphs';
@@ -45,6 +45,6 @@ export function Spinner() {
 const styles = StyleSheet.create({
   blank: { alignItems: 'center', gap: space.sm, paddingVertical: space.xxl, paddingHorizontal: space.lg },
   disc: { padding: space.lg, marginBottom: space.xs, borderRadius: corners.round, backgroundColor: palette.accentTint },
-  text: { textAlign: 'center', maxWidth: 420 },
+  text: { textAlign: 'center', width: '100%', maxWidth: 420 * textScale },
   action: { marginTop: space.sm, maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
-import { palette, space } from '@/theme';
+import { palette, space, textScale } from '@/theme';
 import { Txt } from './Txt';
 
 /** `wide` takes a whole line. `long` does so only on a phone, as an e-mail address needs. */
@@ -31,6 +31,6 @@ export function Facts({ items }: { items: readonly (Fact | false)[] }) {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
-  fact: { minWidth: 148, gap: 2, paddingRight: space.md, alignItems: 'flex-start' },
+  fact: { minWidth: Math.min(148 * textScale, 250), gap: 2, paddingRight: space.md, alignItems: 'flex-start' },
   value: { maxWidth: '100%', fontWeight: '500' },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { palette, space } from '@/theme';
+import { palette, space, textScale } from '@/theme';
 import { Txt } from './Txt';
 
 type Column = { title: string; numeric?: boolean; minWidth?: number };
@@ -25,7 +25,7 @@ export function FiguresTable({ label, columns, rows, totals }: Props) {
         <View
           key={index}
           role={kind === 'head' ? 'columnheader' : 'cell'}
-          style={[styles.cell, { width: minWidth }, numeric && styles.right]}
+          style={[styles.cell, { width: minWidth * textScale }, numeric && styles.right]}
         >
           {typeof cells[index] === 'object' ? (
             cells[index]

@@ -3,7 +3,7 @@ import { Children, useEffect, useEffectEvent, useState, type ReactNode } from 'r
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
-import { palette, space } from '@/theme';
+import { palette, space, textScale } from '@/theme';
 import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 import { Glyph } from './Glyph';
@@ -72,9 +72,9 @@ export function Filters({ search, active = 0, onClear, children }: Props) {
   );
 
   return (
-    <View style={[styles.bar, isDesktop && styles.wrap]}>
+    <View style={styles.bar}>
       {search && (
-        <View style={styles.search}>
+        <View style={[styles.search, isDesktop && styles.roomySearch]}>
           <SearchBox {...search} />
         </View>
       )}
@@ -110,10 +110,10 @@ export function Filters({ search, active = 0, onClear, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
-  wrap: { flexWrap: 'wrap' },
-  search: { flexGrow: 2, flexShrink: 1, flexBasis: 220 },
-  filter: { flexGrow: 1, flexBasis: 180, maxWidth: 280 },
+  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.md },
+  search: { flexGrow: 2, flexShrink: 1, flexBasis: 140 * textScale },
+  roomySearch: { flexBasis: 220 * textScale },
+  filter: { flexGrow: 1, flexBasis: 180 * textScale, maxWidth: 280 * textScale },
   opener: { alignSelf: 'stretch', flexDirection: 'row' },
   input: { paddingLeft: 44 },
   lens: { position: 'absolute', left: space.md, top: 0, bottom: 0, justifyContent: 'center', pointerEvents: 'none' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
-import { corners, palette, space } from '@/theme';
+import { corners, palette, space, textScale } from '@/theme';
 import { Txt } from './Txt';
 
 type GroupProps = {
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   caution: { backgroundColor: palette.caution, borderColor: palette.cautionBorder },
   section: { gap: space.md, marginTop: space.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale, gap: space.xs },
 });

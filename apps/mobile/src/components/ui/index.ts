@@ -25,6 +25,7 @@ export { CountBadge, Pill, type PillProps } from './Pill';
 export { QueryGate, readableData } from './QueryGate';
 export { confirm } from './question';
 export { useReveal } from './Scroller';
+export { SkipLink } from './SkipLink';
 export { TabStrip } from './TabStrip';
 export { Touch } from './Touch';
 export { Txt } from './Txt';

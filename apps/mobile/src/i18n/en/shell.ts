@@ -2,6 +2,7 @@ import type { Catalogue } from '../catalogue';
 
 export const shell = {
   'shell.navigation': 'Main menu',
+  'shell.skip': 'Skip to the content',
   'shell.home': 'Home',
   'shell.apprentices': 'Apprentices',
   'shell.contracts': 'Contracts',

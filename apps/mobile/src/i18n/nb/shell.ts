@@ -2,6 +2,7 @@ import type { shell as english } from '../en/shell';
 
 export const shell: typeof english = {
   'shell.navigation': 'Hovedmeny',
+  'shell.skip': 'Hopp til innholdet',
   'shell.home': 'Hjem',
   'shell.apprentices': 'Lærlinger',
   'shell.contracts': 'Lærekontrakter',

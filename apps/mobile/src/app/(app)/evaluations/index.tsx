@@ -4,12 +4,12 @@ import { OwnSelfAssessments } from '@/components/evaluations/SelfAssessmentPromp
 import {
   ActionButton,
   ButtonGroup,
+  CheckBox,
   ChoiceBox,
   Filters,
   ListPage,
   RecordBox,
   SelectBox,
-  SwitchBox,
 } from '@/components/ui';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { useWords } from '@/i18n';
@@ -90,7 +90,7 @@ export default function EvaluationsScreen() {
             value={companyId ?? ''}
             onChange={(companyId) => setFilters({ companyId })}
           />
-          <SwitchBox
+          <CheckBox
             label={t('evaluations.onlyMine')}
             value={!!mine}
             onChange={(on) => setFilters({ mine: on ? 'true' : '' })}

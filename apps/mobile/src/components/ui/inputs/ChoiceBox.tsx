@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, measures, palette, space, tones } from '@/theme';
+import { corners, measures, palette, space, textScale, tones } from '@/theme';
+import { arrowKeys, tabStop } from '../arrowKeys';
 import { Touch } from '../Touch';
 import { Txt } from '../Txt';
 import { Labelled, type InputProps, type Option } from './Labelled';
@@ -23,17 +24,19 @@ export function ChoiceBox<Value extends string | number>({
   ...field
 }: ChoiceBoxProps<Value>) {
   const isList = layout === 'list';
+  const chosenIndex = options.findIndex((option) => option.value === value);
   return (
     <Labelled {...field}>
       {(described) => (
-        <View {...described} role="radiogroup" style={[styles.group, !isList && styles.across]}>
+        <View {...described} {...arrowKeys} role="radiogroup" style={[styles.group, !isList && styles.across]}>
           {options.map((option, index) => {
-            const checked = option.value === value;
+            const checked = index === chosenIndex;
             const ink = checked && !isList ? palette.onAccent : undefined;
             return (
               <Touch
                 key={option.value}
                 ref={index === 0 ? focusRef : undefined}
+                {...(!disabled && tabStop(index, chosenIndex))}
                 role="radio"
                 aria-checked={checked}
                 disabled={disabled}
@@ -81,8 +84,8 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
   },
   list: { padding: space.md },
-  segments: { flexGrow: 1, flexBasis: 120, justifyContent: 'center', padding: space.sm },
-  pills: { paddingHorizontal: space.lg, borderRadius: corners.round },
+  segments: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale, justifyContent: 'center', padding: space.sm },
+  pills: { maxWidth: '100%', paddingHorizontal: space.lg, borderRadius: corners.round },
   marked: { borderColor: palette.accent, backgroundColor: palette.caution },
   filled: { borderColor: palette.accent, backgroundColor: palette.accent },
   invalid: { borderColor: tones.wrong.ink, backgroundColor: tones.wrong.tint },

@@ -13,8 +13,11 @@ import { Opener } from './Opener';
 const toInstant = (date: string) => new Date(`${date}T12:00:00Z`);
 const toDate = (instant: Date) => instant.toISOString().slice(0, 10);
 
+/** `onEnter` is for the web, where a date is typed. */
+export type DateBoxProps = InputProps<string> & { onEnter?: () => void };
+
 /** The value is `YYYY-MM-DD`, or empty. */
-export function DateBox({ value, onChange, ...field }: InputProps<string>) {
+export function DateBox({ value, onChange, ...field }: DateBoxProps) {
   const { t, language } = useWords();
   const [picking, setPicking] = useState<string>();
   const close = () => setPicking(undefined);

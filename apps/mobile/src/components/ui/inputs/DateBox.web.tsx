@@ -2,13 +2,13 @@ import { formatDate, parseTypedDate } from '@laeretid/domain';
 import { useRef, useState } from 'react';
 import { useWords } from '@/i18n';
 import { ActionButton } from '../ActionButton';
-import type { InputProps } from './Labelled';
+import type { DateBoxProps } from './DateBox';
 import { TextBox } from './TextBox';
 
 const understood = (text: string) => parseTypedDate(text) ?? text.trim();
 
 /** Text that is not a date is passed on as it is, so that the form's schema refuses it. */
-export function DateBox({ value, onChange, onBlur, ...field }: InputProps<string>) {
+export function DateBox({ value, onChange, onBlur, ...field }: DateBoxProps) {
   const { t } = useWords();
   const calendar = useRef<HTMLInputElement>(null);
   const [typed, setTyped] = useState<string>();

@@ -78,6 +78,7 @@ export const inputStyles = StyleSheet.create({
   box: {
     minHeight: measures.control,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     backgroundColor: palette.card,
     borderWidth: 1,
     borderColor: palette.fieldBorder,
@@ -101,6 +102,6 @@ export const boxStyle = ({ error, disabled }: { error?: string; disabled?: boole
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  notes: { flexDirection: 'row', gap: space.md },
-  note: { flex: 1 },
+  notes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
+  note: { flexGrow: 1, flexShrink: 1 },
 });

@@ -34,7 +34,7 @@ export function Opener({ text, placeholder, icon, onOpen, onClear, focusRef, ...
             onPress={onOpen}
             style={[boxStyle(field), styles.box, clearable && inputStyles.roomForEnd]}
           >
-            <Txt numberOfLines={1} color={text ? palette.title : palette.supporting} style={styles.text}>
+            <Txt color={text ? palette.title : palette.supporting} style={styles.text}>
               {shown}
             </Txt>
             {!clearable && <Glyph name={icon} color={palette.supporting} />}

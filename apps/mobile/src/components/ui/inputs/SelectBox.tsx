@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useWords } from '@/i18n';
-import { measures, palette, space } from '@/theme';
+import { palette, space } from '@/theme';
 import { ActionButton } from '../ActionButton';
 import { Dialog } from '../Dialog';
 import { Glyph } from '../Glyph';
@@ -88,10 +88,9 @@ export function SelectBox<Value extends string>({
 const styles = StyleSheet.create({
   web: {
     width: '100%',
-    height: measures.control,
     fontFamily: 'System',
     ...Platform.select({ web: { appearance: 'none' } }),
   },
   arrow: { right: space.md, pointerEvents: 'none' },
-  android: { paddingHorizontal: 0, justifyContent: 'center' },
+  android: { paddingHorizontal: 0, paddingVertical: 0, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useWords } from '@/i18n';
-import { palette, space } from '@/theme';
+import { lettering, palette, space } from '@/theme';
 import { ActionButton } from '../ActionButton';
 import { boxStyle, inputStyles, Labelled, type InputProps } from './Labelled';
 
@@ -94,5 +94,5 @@ export function TextBox(props: TextBoxProps) {
 }
 
 const styles = StyleSheet.create({
-  lines: { paddingVertical: space.md, lineHeight: 23, textAlignVertical: 'top' },
+  lines: { paddingVertical: space.md, lineHeight: lettering.body.lineHeight, textAlignVertical: 'top' },
 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, measures, palette, space } from '@/theme';
 import { Glyph } from '../Glyph';
@@ -5,55 +6,37 @@ import { Touch } from '../Touch';
 import { Txt } from '../Txt';
 import { Labelled, type InputProps } from './Labelled';
 
-/** The whole line is the switch, so that a gloved thumb can hit it. */
-export function SwitchBox({ value, onChange, disabled, focusRef, ...field }: InputProps<boolean>) {
-  return (
-    <Labelled {...field} hideLabel>
-      {(described) => (
-        <Touch
-          {...described}
-          ref={focusRef}
-          role="switch"
-          aria-checked={value}
-          disabled={disabled}
-          onPress={() => onChange(!value)}
-          style={[styles.line, disabled && styles.disabled]}
-        >
-          <Txt color={palette.title} style={styles.label}>
-            {field.label}
-          </Txt>
-          <View style={[styles.track, value && styles.trackOn]}>
-            <View style={styles.thumb} />
-          </View>
-        </Touch>
-      )}
-    </Labelled>
-  );
-}
+type Props = InputProps<boolean> & { hideLabel?: boolean };
 
-export function CheckBox({
+/** The whole line is the control, so that a gloved thumb can hit it. */
+function Toggle({
+  role,
   value,
   onChange,
   disabled,
   focusRef,
   hideLabel,
+  children,
   ...field
-}: InputProps<boolean> & { hideLabel?: boolean }) {
+}: Props & { role: 'switch' | 'checkbox'; children: ReactNode }) {
   return (
     <Labelled {...field} hideLabel>
       {(described) => (
         <Touch
           {...described}
           ref={focusRef}
-          role="checkbox"
+          role={role}
           aria-checked={value}
           disabled={disabled}
           onPress={() => onChange(!value)}
-          style={[styles.line, hideLabel && styles.alone, disabled && styles.disabled]}
+          style={[
+            styles.line,
+            role === 'switch' && styles.reversed,
+            hideLabel && styles.alone,
+            disabled && styles.disabled,
+          ]}
         >
-          <View style={[styles.tick, value && styles.ticked]}>
-            {value && <Glyph name="check" size={18} color={palette.onAccent} />}
-          </View>
+          {children}
           {!hideLabel && (
             <Txt color={palette.title} style={styles.label}>
               {field.label}
@@ -65,6 +48,26 @@ export function CheckBox({
   );
 }
 
+export function SwitchBox(props: InputProps<boolean>) {
+  return (
+    <Toggle {...props} role="switch">
+      <View style={[styles.track, props.value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Toggle>
+  );
+}
+
+export function CheckBox(props: Props) {
+  return (
+    <Toggle {...props} role="checkbox">
+      <View style={[styles.tick, props.value && styles.ticked]}>
+        {props.value && <Glyph name="check" size={18} color={palette.onAccent} />}
+      </View>
+    </Toggle>
+  );
+}
+
 const styles = StyleSheet.create({
   line: {
     minHeight: measures.touch,
@@ -72,10 +75,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
+    paddingVertical: space.xs,
     borderRadius: corners.control,
   },
+  reversed: { flexDirection: 'row-reverse' },
   alone: { justifyContent: 'center' },
-  label: { flex: 1 },
+  label: { flex: 1, minWidth: 0 },
   disabled: { opacity: 0.45 },
   track: { width: 52, padding: 3, borderRadius: corners.round, backgroundColor: palette.fieldBorder },
   trackOn: { backgroundColor: palette.accent, alignItems: 'flex-end' },
