@@ -9,17 +9,17 @@ import {
   suspended,
   type CompanyChange,
   type Contract,
+  type ContractVersion,
   type Dated,
   type Resumption,
 } from '@laeretid/domain';
 import type { Writing } from '../core';
 import { contractRuns } from './conditions';
-import { namesOfParties, newDraft, takeReferences } from './drafting';
-import { getContract } from './queries';
+import { contractToChange, namesOfParties, newDraft, takeReferences } from './drafting';
 import { insertContracts, saveContract } from './store';
 
-export async function activateContract(context: Writing, id: string): Promise<Contract> {
-  const before = await getContract(context, id);
+export async function activateContract(context: Writing, id: string, input: ContractVersion): Promise<Contract> {
+  const before = await contractToChange(context, id, input);
   const after = activated(before, context.now);
   await namesOfParties(context, before);
   const running = await context
@@ -32,8 +32,8 @@ export async function activateContract(context: Writing, id: string): Promise<Co
   return saveContract(context, before, after, { action: 'contract_activated' });
 }
 
-export async function suspendContract(context: Writing, id: string, input: Dated): Promise<Contract> {
-  const before = await getContract(context, id);
+export async function suspendContract(context: Writing, id: string, input: ContractVersion & Dated): Promise<Contract> {
+  const before = await contractToChange(context, id, input);
   const after = suspended(before, input, context.today);
   return saveContract(context, before, after, {
     action: 'contract_suspended',
@@ -41,8 +41,12 @@ export async function suspendContract(context: Writing, id: string, input: Dated
   });
 }
 
-export async function resumeContract(context: Writing, id: string, input: Resumption): Promise<Contract> {
-  const before = await getContract(context, id);
+export async function resumeContract(
+  context: Writing,
+  id: string,
+  input: ContractVersion & Resumption,
+): Promise<Contract> {
+  const before = await contractToChange(context, id, input);
   const after = resumed(before, input, context.today);
   return saveContract(context, before, after, {
     action: 'contract_resumed',
@@ -53,33 +57,41 @@ export async function resumeContract(context: Writing, id: string, input: Resump
 export async function cancelContract(
   context: Writing,
   id: string,
-  input: Dated & { reason: string },
+  input: ContractVersion & Dated & { reason: string },
 ): Promise<Contract> {
-  const before = await getContract(context, id);
+  const before = await contractToChange(context, id, input);
   return saveContract(context, before, cancelled(before, input, context.today), {
     action: 'contract_cancelled',
     reason: input.reason,
   });
 }
 
-export async function completeContract(context: Writing, id: string, input: Dated): Promise<Contract> {
-  const before = await getContract(context, id);
+export async function completeContract(
+  context: Writing,
+  id: string,
+  input: ContractVersion & Dated,
+): Promise<Contract> {
+  const before = await contractToChange(context, id, input);
   return saveContract(context, before, completed(before, input, context.today), { action: 'contract_completed' });
 }
 
 /** Ends the contract and gives the next one, already active. */
-export async function changeCompany(context: Writing, id: string, change: CompanyChange): Promise<Contract> {
-  const before = await getContract(context, id);
+export async function changeCompany(
+  context: Writing,
+  id: string,
+  input: ContractVersion & CompanyChange,
+): Promise<Contract> {
+  const before = await contractToChange(context, id, input);
   assertContractAllows(before, 'change_company');
-  const ended = cancelled(before, change, context.today);
-  const { percentages, ...terms } = successorTerms(ended, change);
+  const ended = cancelled(before, input, context.today);
+  const { percentages, ...terms } = successorTerms(ended, input);
   const draft = newDraft(context, terms, await namesOfParties(context, terms));
   const next = activated({ ...draft, percentages }, context.now);
   await takeReferences(context, next, before);
   await saveContract(context, before, ended, {
     action: 'contract_company_changed',
     facts: { companyId: next.companyId },
-    reason: change.reason,
+    reason: input.reason,
   });
   await insertContracts(context, [next]);
   return next;

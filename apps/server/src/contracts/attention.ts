@@ -160,7 +160,10 @@ const sources: Record<AttentionGroup, (context: Reading) => Source> = {
   tradeTest(context) {
     const { from, before } = tradeTestEndDates(context.today);
     return contractsBy(
-      running(context).where('contracts.endDate', '>=', from).where('contracts.endDate', '<', before),
+      running(context)
+        .where('contracts.endDate', '>=', from)
+        .where('contracts.endDate', '<', before)
+        .where('contracts.tradeTestRegisteredOn', 'is', null),
       'contracts.endDate',
       tradeTestRegistrationDue,
     );

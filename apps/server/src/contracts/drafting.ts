@@ -11,6 +11,7 @@ import {
   type Contract,
   type ContractEdit,
   type ContractInput,
+  type ContractVersion,
 } from '@laeretid/domain';
 import { visibleCompanies } from '../companies/queries';
 import { newId, type Change, type Writing } from '../core';
@@ -49,6 +50,7 @@ export function newDraft(
     county: input.county ?? null,
     grantsClaimedUntil: input.grantsClaimedUntil ?? null,
     evaluationsHandledUntil: input.evaluationsHandledUntil ?? null,
+    tradeTestRegisteredOn: input.tradeTestRegisteredOn ?? null,
     activatedAt: null,
     updatedAt: now,
   };
@@ -95,11 +97,20 @@ export async function createContract(context: Writing, input: ContractInput): Pr
   return contract;
 }
 
+export async function contractToChange(
+  context: Writing,
+  id: string,
+  { updatedAt }: ContractVersion,
+): Promise<Contract> {
+  const contract = await getContract(context, id);
+  // Reloading would not help, so an ended contract says so before a stale change does.
+  assertContractOpen(contract);
+  if (updatedAt) assertFresh(contract, updatedAt);
+  return contract;
+}
+
 export async function updateContract(context: Writing, id: string, edit: ContractEdit): Promise<Contract> {
-  const before = await getContract(context, id);
-  // Reloading would not help, so an ended contract says so before a stale edit does.
-  assertContractOpen(before);
-  assertFresh(before, edit.updatedAt);
+  const before = await contractToChange(context, id, edit);
   let after = edited(before, edit);
   if (after.companyId !== before.companyId || after.apprenticeId !== before.apprenticeId) {
     after = { ...after, ...(await namesOfParties(context, after)), apprenticeDeleted: false };

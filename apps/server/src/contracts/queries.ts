@@ -52,6 +52,7 @@ export function toContract(row: NamedRow): Contract {
     county: row.county,
     grantsClaimedUntil: row.grantsClaimedUntil,
     evaluationsHandledUntil: row.evaluationsHandledUntil,
+    tradeTestRegisteredOn: row.tradeTestRegisteredOn,
     activatedAt: row.activatedAt,
     updatedAt: row.updatedAt,
   };

@@ -21,7 +21,7 @@ export const contractRoutes: Route[] = [
   writes(contractsApi.create, (context, { body }) => createContract(context, body)),
   writes(contractsApi.update, (context, { id, body }) => updateContract(context, id, body)),
   writes(contractsApi.discard, (context, { id }) => discardDraft(context, id).then(() => ({}))),
-  writes(contractsApi.activate, (context, { id }) => activateContract(context, id)),
+  writes(contractsApi.activate, (context, { id, body }) => activateContract(context, id, body)),
   writes(contractsApi.suspend, (context, { id, body }) => suspendContract(context, id, body)),
   writes(contractsApi.resume, (context, { id, body }) => resumeContract(context, id, body)),
   writes(contractsApi.cancel, (context, { id, body }) => cancelContract(context, id, body)),
@@ -29,7 +29,7 @@ export const contractRoutes: Route[] = [
   writes(contractsApi.changeCompany, (context, { id, body }) => changeCompany(context, id, body)),
 
   rehearses(previews.update, (context, { id, body }) => preview(context, id, updateContract, body)),
-  rehearses(previews.activate, (context, { id }) => preview(context, id, activateContract, undefined)),
+  rehearses(previews.activate, (context, { id }) => preview(context, id, activateContract, {})),
   rehearses(previews.suspend, (context, { id, body }) => preview(context, id, suspendContract, body)),
   rehearses(previews.resume, (context, { id, body }) => preview(context, id, resumeContract, body)),
   rehearses(previews.cancel, (context, { id, body }) => preview(context, id, cancelContract, { ...body, reason: '' })),

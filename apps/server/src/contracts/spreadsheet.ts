@@ -39,6 +39,7 @@ const columns: [keyof Row, Phrase, SheetColumn['kind']?][] = [
   ['scheme', historyFields.scheme],
   ['county', historyFields.county],
   ['responsibleName', historyFields.responsibleId],
+  ['tradeTestRegisteredOn', historyFields.tradeTestRegisteredOn, 'date'],
 ];
 
 export async function contractsSpreadsheet(context: Reading, filter: ContractFilter): Promise<FileReply> {

@@ -40,6 +40,7 @@ export const contractMigrations: Migrations = {
       county plaintext,
       "grantsClaimedUntil" plaintext,
       "evaluationsHandledUntil" plaintext,
+      "tradeTestRegisteredOn" plaintext,
       "activatedAt" plaintext,
       "updatedAt" plaintext not null
     );

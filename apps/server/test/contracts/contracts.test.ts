@@ -171,6 +171,30 @@ test('Needs attention finds each group, and pages through a long one', async () 
   expect(rest.items).toMatchObject([{ name: 'D' }]);
 });
 
+test('the trade test needs attention, also when late, until the registration is recorded', async () => {
+  const { contract } = await office.addApprenticeship({ endDate: '2026-12-31' });
+  const waiting = async () => (await office.admin.call(attentionApi.list, { query: { group: 'tradeTest' } })).items;
+  expect(await waiting()).toMatchObject([{ id: contract.id, date: '2026-10-31' }]);
+  const body = { tradeTestRegisteredOn: '2026-11-20', updatedAt: contract.updatedAt };
+  await office.admin.call(api.update, { id: contract.id, body });
+  expect(await waiting()).toEqual([]);
+  const { items } = await office.admin.call(historyApi.list, { query: { contractId: contract.id } });
+  expect(items[0].changes).toEqual([{ field: 'tradeTestRegisteredOn', from: null, to: '2026-11-20' }]);
+});
+
+test('an action on terms that have since changed is refused', async () => {
+  const { id, updatedAt } = await office.addDraft(await office.addCompany(), await office.addApprentice());
+  const changed = await office.admin.call(api.update, { id, body: { positionPct: 50, updatedAt } });
+  expect(await office.admin.refusal(api.activate, { id, body: { updatedAt } })).toMatchObject({ status: 409 });
+  await office.admin.call(api.activate, { id, body: { updatedAt: changed.updatedAt } });
+
+  const body = { updatedAt, reason: 'Flytter', companyId: (await office.addCompany('Nordlys AS')).id };
+  for (const action of [api.suspend, api.resume, api.cancel, api.complete, api.changeCompany]) {
+    expect(await office.admin.refusal(action, { id, body })).toMatchObject({ status: 409 });
+  }
+  expect(await office.admin.call(api.get, { id })).toMatchObject({ status: 'active' });
+});
+
 test("a deleted apprentice's contract needs attention until it is ended", async () => {
   const { contract, apprentice } = await office.addApprenticeship();
   const { id } = await apprentice.call(deletionApi.create, { body: {} });

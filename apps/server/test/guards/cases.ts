@@ -88,7 +88,7 @@ function people({ callers, company, emptyCompany, invited, foreign }: Scene): Ca
 
 function contracts({ company, contract, draft, suspended, invited, neighbour, foreign, callers, ...s }: Scene): Case[] {
   const actions: [string, Request][] = [
-    ['activate', on(draft)],
+    ['activate', on(draft, {})],
     ['suspend', on(contract, {})],
     ['resume', on(suspended, { extendEndDate: true, moveDueDates: true })],
     ['cancel', on(contract, { reason })],

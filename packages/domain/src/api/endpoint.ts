@@ -25,7 +25,13 @@ export type EndpointInput<E extends Endpoint> = IdOf<E> &
       ? { query?: z.input<E['query']> }
       : { query: z.input<E['query']> }
     : unknown) &
-  (E extends { body: z.ZodType } ? { body: z.input<E['body']> } : unknown);
+  (E extends { body: z.ZodType }
+    ? object extends z.input<E['body']>
+      ? { body?: z.input<E['body']> }
+      : { body: z.input<E['body']> }
+    : unknown);
+
+export type EndpointBody<E extends Endpoint> = E extends { body: z.ZodType } ? z.input<E['body']> : never;
 
 /** What a handler receives, once validated. */
 export type ParsedInput<E extends Endpoint> = IdOf<E> &

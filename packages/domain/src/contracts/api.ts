@@ -6,6 +6,7 @@ import {
   contractEdit,
   contractInput,
   contractSchema,
+  contractVersion,
   datedAction,
   resumeInput,
 } from './schemas';
@@ -22,6 +23,7 @@ const contractFilter = z.object({
 });
 export type ContractFilter = z.output<typeof contractFilter>;
 
+const version = contractVersion.shape;
 const change = { method: 'POST', roles: adminOnly, response: contractSchema } as const;
 
 export const contractsApi = defineEndpoints({
@@ -55,20 +57,36 @@ export const contractsApi = defineEndpoints({
     ...change,
     path: '/contracts/:id/activate',
     summary: 'Activate a draft, and plan its evaluations and grants',
+    body: contractVersion,
   },
   suspend: {
     ...change,
     path: '/contracts/:id/suspend',
     summary: 'Begin a break on the first day away',
-    body: datedAction,
+    body: datedAction.extend(version),
   },
-  resume: { ...change, path: '/contracts/:id/resume', summary: 'End a break on the first day back', body: resumeInput },
-  cancel: { ...change, path: '/contracts/:id/cancel', summary: 'Cancel a contract for good', body: cancelInput },
-  complete: { ...change, path: '/contracts/:id/complete', summary: 'Complete a contract for good', body: datedAction },
+  resume: {
+    ...change,
+    path: '/contracts/:id/resume',
+    summary: 'End a break on the first day back',
+    body: resumeInput.extend(version),
+  },
+  cancel: {
+    ...change,
+    path: '/contracts/:id/cancel',
+    summary: 'Cancel a contract for good',
+    body: cancelInput.extend(version),
+  },
+  complete: {
+    ...change,
+    path: '/contracts/:id/complete',
+    summary: 'Complete a contract for good',
+    body: datedAction.extend(version),
+  },
   changeCompany: {
     ...change,
     path: '/contracts/:id/change-company',
     summary: 'Cancel a contract and activate the next, at another company, from the day after. Answers with the next',
-    body: companyChange,
+    body: companyChange.extend(version),
   },
 });

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { adminOnly, defineEndpoints, pageOf, pageQuery } from '../api';
 import { addDays, addMonths, type IsoDate } from '../dates';
+import type { Contract } from './schemas';
+import { isRunning } from './status';
 
 /** In the order that Home shows them. */
 export const attentionGroups = [
@@ -28,17 +30,21 @@ export const attentionThresholds = {
 export const tradeTestRegistrationDue = (endDate: IsoDate): IsoDate =>
   addMonths(endDate, -attentionThresholds.tradeTestMonthsBeforeEnd);
 
-function firstEndDateDueFrom(day: IsoDate): IsoDate {
-  const endDate = addMonths(day, attentionThresholds.tradeTestMonthsBeforeEnd);
-  // Adding months stops at a short month's end, whose registration is due before `day`.
-  return tradeTestRegistrationDue(endDate) < day ? addDays(endDate, 1) : endDate;
+/** The end dates of the contracts whose registration for the trade test is coming up or late. */
+export function tradeTestEndDates(today: IsoDate): { from: IsoDate; before: IsoDate } {
+  const firstDayBeyond = addDays(today, attentionThresholds.tradeTestDays + 1);
+  const endDate = addMonths(firstDayBeyond, attentionThresholds.tradeTestMonthsBeforeEnd);
+  // Adding months stops at a short month's end, whose registration is due earlier.
+  return { from: today, before: tradeTestRegistrationDue(endDate) < firstDayBeyond ? addDays(endDate, 1) : endDate };
 }
 
-/** The end dates of the contracts whose registration for the trade test is coming up. */
-export const tradeTestEndDates = (today: IsoDate): { from: IsoDate; before: IsoDate } => ({
-  from: firstEndDateDueFrom(today),
-  before: firstEndDateDueFrom(addDays(today, attentionThresholds.tradeTestDays + 1)),
-});
+export function awaitsTradeTestRegistration(
+  { status, endDate, tradeTestRegisteredOn }: Pick<Contract, 'status' | 'endDate' | 'tradeTestRegisteredOn'>,
+  today: IsoDate,
+): boolean {
+  const { from, before } = tradeTestEndDates(today);
+  return isRunning(status) && !tradeTestRegisteredOn && endDate >= from && endDate < before;
+}
 
 const attentionItemSchema = z.object({
   /** A company for `overdueEvaluations` and `noContact`, an evaluation for `unacknowledged`, otherwise a contract. */

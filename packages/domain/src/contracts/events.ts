@@ -31,4 +31,5 @@ export const contractHistoryFields = {
   county: { kind: 'text', en: 'County', nb: 'Fylke' },
   evaluationsHandledUntil: { kind: 'date', en: 'Evaluations handled until', nb: 'Vurderinger håndtert til og med' },
   grantsClaimedUntil: { kind: 'date', en: 'Grants claimed until', nb: 'Tilskudd krevd til og med' },
+  tradeTestRegisteredOn: { kind: 'date', en: 'Registered for the trade test', nb: 'Oppmeldt til fagprøve' },
 } as const satisfies Record<string, HistoryField>;

@@ -35,6 +35,7 @@ export const contractSchema = z.object({
   county: z.string().nullable(),
   grantsClaimedUntil: z.string().nullable(),
   evaluationsHandledUntil: z.string().nullable(),
+  tradeTestRegisteredOn: z.string().nullable(),
   activatedAt: z.string().nullable(),
   updatedAt: z.string(),
 });
@@ -57,6 +58,8 @@ export const contractFields = z.object({
   evaluationsHandledUntil: fields.clearable(fields.date),
   /** Grant periods that end on or before this day were claimed elsewhere and are not made. */
   grantsClaimedUntil: fields.clearable(fields.date),
+  /** The day on which the apprentice was registered for the trade test. */
+  tradeTestRegisteredOn: fields.clearable(fields.date),
 });
 
 export const contractInput = contractFields.superRefine((input, context) =>
@@ -70,6 +73,10 @@ export const contractEdit = contractFields.partial().extend({
   positionPctFrom: fields.clearable(fields.date),
 });
 export type ContractEdit = z.output<typeof contractEdit>;
+
+/** With `updatedAt`, an action is refused if the contract has changed since the caller read it. */
+export const contractVersion = z.object({ updatedAt: fields.timestamp.optional() });
+export type ContractVersion = z.output<typeof contractVersion>;
 
 export const datedAction = z.object({ date: fields.clearable(fields.date) });
 export const resumeInput = datedAction.extend({

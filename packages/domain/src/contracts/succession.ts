@@ -37,6 +37,7 @@ export function successorTerms(
     responsibleId: ended.responsibleId,
     scheme: ended.scheme ?? undefined,
     county: ended.county,
+    tradeTestRegisteredOn: ended.tradeTestRegisteredOn,
     evaluationsHandledUntil: stillSkipping(ended.evaluationsHandledUntil),
     grantsClaimedUntil: stillSkipping(ended.grantsClaimedUntil),
   };

@@ -122,7 +122,14 @@ export const dataInventory: Record<string, TableDeclaration> = {
       contracts: [
         ...['id', 'officeId', 'companyId', 'apprenticeId', 'responsibleId', 'status', 'startDate', 'endDate'],
         ...['trialEndDate', 'lastDay', 'positionPct', 'percentages', 'priorCreditMonths', 'breaks', 'documentId'],
-        ...['scheme', 'grantsClaimedUntil', 'evaluationsHandledUntil', 'activatedAt', 'updatedAt'],
+        ...[
+          'scheme',
+          'grantsClaimedUntil',
+          'evaluationsHandledUntil',
+          'tradeTestRegisteredOn',
+          'activatedAt',
+          'updatedAt',
+        ],
       ],
       identity: ['sortKey'],
       labels: ['trade', 'county'],

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   addDays,
+  awaitsTradeTestRegistration,
   addMonths,
   cancelled,
   completed,
@@ -11,7 +12,6 @@ import {
   Refusal,
   resumed,
   suspended,
-  tradeTestEndDates,
   tradeTestRegistrationDue,
   type Contract,
 } from '../../src';
@@ -72,12 +72,12 @@ test('a percentage from a month leaves the earlier months alone', () => {
   fc.assert(property, { seed: 3 });
 });
 
-test('the trade test is coming up exactly when its registration is due within 30 days', () => {
-  const property = fc.property(day, fc.integer({ min: 55, max: 97 }), (today, daysLeft) => {
+test('the trade test awaits registration from 30 days before that is due until the end date', () => {
+  const property = fc.property(day, fc.integer({ min: -3, max: 97 }), (today, daysLeft) => {
     const endDate = addDays(today, daysLeft);
-    const { from, before } = tradeTestEndDates(today);
+    const contract = { status: 'active', endDate, tradeTestRegisteredOn: null } as const;
     const due = tradeTestRegistrationDue(endDate);
-    expect(endDate >= from && endDate < before).toBe(due >= today && due <= addDays(today, 30));
+    expect(awaitsTradeTestRegistration(contract, today)).toBe(daysLeft >= 0 && due <= addDays(today, 30));
   });
   fc.assert(property, { seed: 3, numRuns: 2_000 });
 });

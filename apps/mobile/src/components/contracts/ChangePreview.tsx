@@ -1,4 +1,5 @@
 import {
+  evaluationName,
   evaluationStatusWords,
   formatDate,
   hasEnded,
@@ -16,14 +17,10 @@ import { describeFailure } from '@/services/api';
 import { useContractPreview, type ContractChange } from '@/services/contracts';
 import { contractSpan } from './ContractRow';
 
-export const evaluationName = ({ extra, periodNo }: Pick<PlannedEvaluation, 'extra' | 'periodNo'>, { t }: Words) =>
-  extra ? t('contracts.preview.extra') : t('contracts.preview.period', { number: periodNo });
-
 function EvaluationEffects({ evaluations }: Pick<ContractPreview, 'evaluations'>) {
-  const words = useWords();
-  const { t, say } = words;
+  const { t, say } = useWords();
   const line = (evaluation: PlannedEvaluation & { from?: string }) =>
-    `${evaluationName(evaluation, words)}: ${evaluation.from ? `${formatDate(evaluation.from)} → ` : ''}${formatDate(evaluation.dueDate)}`;
+    `${say(evaluationName(evaluation))}: ${evaluation.from ? `${formatDate(evaluation.from)} → ` : ''}${formatDate(evaluation.dueDate)}`;
   const withStatus = (evaluation: PlannedEvaluation) =>
     `${line(evaluation)} · ${say(evaluationStatusWords[evaluation.status])}`;
   const effects = (['unfinished', 'removed', 'moved', 'made'] as const).filter((name) => evaluations[name].length > 0);
@@ -72,7 +69,7 @@ export function ChangePreview<Values extends FieldValues, Body>({
   const { control } = form;
   const typed = useWatch({ control });
   const { errors } = useFormState({ control });
-  const { isValid, preview, error, isOutdated } = useContractPreview(change, contract.id, values ?? typed, {
+  const { isValid, preview, error, isOutdated } = useContractPreview(change, contract, values ?? typed, {
     paused: form.isSubmitting,
   });
 

@@ -7,6 +7,10 @@ import { useMe } from '@/services/api';
 import { usePerson } from '@/services/people';
 import { ContractActions } from './ContractActions';
 import { ContractPill } from './ContractPill';
+import { TradeTestReminder } from './TradeTestReminder';
+
+type DateName =
+  'startDate' | 'endDate' | 'lastDay' | 'evaluationsHandledUntil' | 'grantsClaimedUntil' | 'tradeTestRegisteredOn';
 
 function describeBreak(away: ContractBreak, { t }: Words): string {
   const from = formatDate(away.firstDayAway);
@@ -28,7 +32,7 @@ function Terms({ contract, isAdmin }: { contract: Contract; isAdmin: boolean }) 
   const { t } = words;
   const responsible = usePerson(isAdmin ? contract.responsibleId : null).data;
   const { startDate, trialEndDate, priorCreditMonths: credit, documentUrl } = contract;
-  const dated = (name: 'startDate' | 'endDate' | 'lastDay' | 'evaluationsHandledUntil' | 'grantsClaimedUntil') => {
+  const dated = (name: DateName) => {
     const date = contract[name];
     return { label: t(`contracts.${name}`), value: date && formatDate(date) };
   };
@@ -44,6 +48,7 @@ function Terms({ contract, isAdmin }: { contract: Contract; isAdmin: boolean }) 
         },
         { label: t('contracts.positionPct'), value: describePercentages(contract, words) },
         credit > 0 && { label: t('contracts.credit'), value: t('contracts.months', { count: credit }) },
+        dated('tradeTestRegisteredOn'),
         { label: t('contracts.responsible'), value: responsible?.name },
         { label: t('grants.scheme'), value: contract.scheme },
         { label: t('grants.county'), value: contract.county },
@@ -92,6 +97,7 @@ export function ContractOverview({ contract }: { contract: Contract }) {
     >
       {status === 'draft' && <Callout message={t('contracts.draftNote')} />}
       {contract.apprenticeDeleted && isOpen && <Callout tone="attention" message={t('contracts.deletedNote')} />}
+      {isAdmin && <TradeTestReminder contract={contract} />}
       <Terms contract={contract} isAdmin={isAdmin} />
       {isAdmin && <ContractActions key={id} contract={contract} />}
     </Panel>

@@ -118,6 +118,9 @@ export function PeriodFields({ form, stored }: Props) {
           }))}
         />
       )}
+      {stored?.activatedAt && (
+        <DateField form={form} name="tradeTestRegisteredOn" label={t('contracts.tradeTestRegisteredOn')} optional />
+      )}
     </Panel>
   );
 }

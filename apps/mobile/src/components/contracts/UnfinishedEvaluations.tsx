@@ -1,14 +1,12 @@
-import { evaluationStatusWords, formatDate, isSubmitted, type Contract } from '@laeretid/domain';
+import { evaluationName, evaluationStatusWords, formatDate, isSubmitted, type Contract } from '@laeretid/domain';
 import { router } from 'expo-router';
 import { ListRow, Pile, RowGroup, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useScheduleOf } from '@/services/contracts';
-import { evaluationName } from './ChangePreview';
 
 /** The evaluations that can no longer be submitted once the contract is completed, each a way to finish it first. */
 export function UnfinishedEvaluations({ contract, onOpen }: { contract: Contract; onOpen: () => void }) {
-  const words = useWords();
-  const { t, say } = words;
+  const { t, say } = useWords();
   const unfinished = useScheduleOf(contract).data?.items.filter(({ status }) => !isSubmitted(status));
   if (!unfinished?.length) return null;
   return (
@@ -21,7 +19,7 @@ export function UnfinishedEvaluations({ contract, onOpen }: { contract: Contract
         {unfinished.map((evaluation) => (
           <ListRow
             key={evaluation.id}
-            title={`${evaluationName(evaluation, words)}: ${formatDate(evaluation.dueDate)}`}
+            title={`${say(evaluationName(evaluation))}: ${formatDate(evaluation.dueDate)}`}
             pills={[
               {
                 label: say(evaluationStatusWords[evaluation.status]),

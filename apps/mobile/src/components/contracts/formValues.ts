@@ -58,6 +58,7 @@ export const valuesOf = (contract: Partial<Contract>): ContractFormValues => ({
   county: contract.county ?? '',
   evaluationsHandledUntil: contract.evaluationsHandledUntil ?? '',
   grantsClaimedUntil: contract.grantsClaimedUntil ?? '',
+  tradeTestRegisteredOn: contract.tradeTestRegisteredOn ?? '',
   updatedAt: contract.updatedAt ?? '',
   percentageChange: '',
   percentageMonth: '',

@@ -1,7 +1,5 @@
-import { companiesApi, type EndpointInput } from '@laeretid/domain';
+import { companiesApi, type EndpointBody } from '@laeretid/domain';
 import { listSource, send, usePagedList, useRead } from '../api';
-
-type BodyOf<Name extends 'create' | 'update'> = EndpointInput<(typeof companiesApi)[Name]>['body'];
 
 /** Reads nothing without an id. */
 export const useCompany = (id: string | null | undefined) =>
@@ -11,8 +9,9 @@ export const searchCompanies = (q?: string) => listSource(companiesApi.list, { q
 
 export const useCompanies = (q?: string) => usePagedList(searchCompanies(q));
 
-export const addCompany = (body: BodyOf<'create'>) => send(companiesApi.create, { body });
+export const addCompany = (body: EndpointBody<typeof companiesApi.create>) => send(companiesApi.create, { body });
 
-export const updateCompany = (id: string, body: BodyOf<'update'>) => send(companiesApi.update, { id, body });
+export const updateCompany = (id: string, body: EndpointBody<typeof companiesApi.update>) =>
+  send(companiesApi.update, { id, body });
 
 export const deleteCompany = (id: string) => send(companiesApi.remove, { id }, { leaving: true });

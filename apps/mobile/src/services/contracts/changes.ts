@@ -1,20 +1,27 @@
-import { contractsApi, type Contract, type Endpoint, type EndpointInput } from '@laeretid/domain';
+import { contractsApi, todayInOslo, type Contract, type EndpointBody, type EndpointInput } from '@laeretid/domain';
 import { saveFile, send } from '../api';
 
-type BodyOf<E extends Endpoint> = EndpointInput<E> extends { body: infer Body } ? Body : never;
-type Body<Name extends keyof typeof contractsApi> = BodyOf<(typeof contractsApi)[Name]>;
-type Named = Pick<Contract, 'id'>;
+export const createContract = (body: EndpointBody<typeof contractsApi.create>) => send(contractsApi.create, { body });
+export const updateContract = ({ id }: Contract, body: EndpointBody<typeof contractsApi.update>) =>
+  send(contractsApi.update, { id, body });
+export const discardDraft = ({ id }: Contract) => send(contractsApi.discard, { id }, { leaving: true });
+export const markTradeTestRegistered = (contract: Contract) =>
+  updateContract(contract, { tradeTestRegisteredOn: todayInOslo(), updatedAt: contract.updatedAt });
 
-export const createContract = (body: Body<'create'>) => send(contractsApi.create, { body });
-export const updateContract = ({ id }: Named, body: Body<'update'>) => send(contractsApi.update, { id, body });
-export const discardDraft = ({ id }: Named) => send(contractsApi.discard, { id }, { leaving: true });
-export const activateContract = ({ id }: Named) => send(contractsApi.activate, { id });
-export const suspendContract = ({ id }: Named, body: Body<'suspend'>) => send(contractsApi.suspend, { id, body });
-export const resumeContract = ({ id }: Named, body: Body<'resume'>) => send(contractsApi.resume, { id, body });
-export const cancelContract = ({ id }: Named, body: Body<'cancel'>) => send(contractsApi.cancel, { id, body });
-export const completeContract = ({ id }: Named, body: Body<'complete'>) => send(contractsApi.complete, { id, body });
-export const changeCompany = ({ id }: Named, body: Body<'changeCompany'>) =>
-  send(contractsApi.changeCompany, { id, body });
+/** An action names the version on screen, so that it never applies to terms that a colleague has just changed. */
+const onVersion = <Input>({ id, updatedAt }: Contract, input: Input) => ({ id, body: { ...input, updatedAt } });
+
+export const activateContract = (contract: Contract) => send(contractsApi.activate, onVersion(contract, {}));
+export const suspendContract = (contract: Contract, body: EndpointBody<typeof contractsApi.suspend>) =>
+  send(contractsApi.suspend, onVersion(contract, body));
+export const resumeContract = (contract: Contract, body: EndpointBody<typeof contractsApi.resume>) =>
+  send(contractsApi.resume, onVersion(contract, body));
+export const cancelContract = (contract: Contract, body: EndpointBody<typeof contractsApi.cancel>) =>
+  send(contractsApi.cancel, onVersion(contract, body));
+export const completeContract = (contract: Contract, body: EndpointBody<typeof contractsApi.complete>) =>
+  send(contractsApi.complete, onVersion(contract, body));
+export const changeCompany = (contract: Contract, body: EndpointBody<typeof contractsApi.changeCompany>) =>
+  send(contractsApi.changeCompany, onVersion(contract, body));
 
 export const exportContracts = (query: EndpointInput<typeof contractsApi.spreadsheet>['query']) =>
   saveFile(contractsApi.spreadsheet, { query });

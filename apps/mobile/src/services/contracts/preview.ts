@@ -1,4 +1,4 @@
-import { contractPreviewsApi, type ContractPreview, type Endpoint } from '@laeretid/domain';
+import { contractPreviewsApi, type Contract, type ContractPreview, type Endpoint } from '@laeretid/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { requestEndpoint } from '../api/call';
 
@@ -7,7 +7,7 @@ export type ContractChange = keyof typeof contractPreviewsApi;
 /** What a change would do, once the typed values are valid. A preview is never cached: an old one would mislead. */
 export function useContractPreview(
   change: ContractChange,
-  id: string,
+  { id, updatedAt }: Contract,
   typed: unknown,
   { paused }: { paused: boolean },
 ) {
@@ -16,7 +16,7 @@ export function useContractPreview(
   const isValid = parsed?.success ?? true;
   const input = { id, body: parsed?.data };
   const { data, error, isPlaceholderData } = useQuery({
-    queryKey: [endpoint.path, input],
+    queryKey: [endpoint.path, input, updatedAt],
     queryFn: async ({ signal }) => (await requestEndpoint<ContractPreview>(endpoint, input, { signal })).data,
     enabled: isValid && !paused,
     placeholderData: keepPreviousData,

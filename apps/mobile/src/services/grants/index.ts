@@ -6,8 +6,7 @@ import {
   grantSummaryApi,
   type ClaimInput,
   type ClaimSelection,
-  type Endpoint,
-  type EndpointInput,
+  type EndpointBody,
   type GrantDocumentFormat,
   type GrantPeriodFilter,
   type GrantRateInput,
@@ -16,8 +15,6 @@ import {
   type MonthRange,
 } from '@laeretid/domain';
 import { call, listSource, saveFile, send, usePagedList, useRead } from '../api';
-
-type BodyOf<E extends Endpoint> = EndpointInput<E> extends { body: infer Body } ? Body : never;
 
 // Figures for other months must never pass for these while they load.
 const exact = { keepPrevious: false };
@@ -34,13 +31,13 @@ export const removeRate = (id: string) => send(grantRatesApi.remove, { id }, { l
 
 export const useGrantPeriods = (query: GrantPeriodFilter & { limit?: number }) =>
   usePagedList(listSource(grantPeriodsApi.list, { query }), exact);
-export const claimPeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.claim>) =>
+export const claimPeriod = (id: string, body: EndpointBody<typeof grantPeriodsApi.claim>) =>
   send(grantPeriodsApi.claim, { id, body });
-export const payPeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.pay>) =>
+export const payPeriod = (id: string, body: EndpointBody<typeof grantPeriodsApi.pay>) =>
   send(grantPeriodsApi.pay, { id, body });
-export const rejectPeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.reject>) =>
+export const rejectPeriod = (id: string, body: EndpointBody<typeof grantPeriodsApi.reject>) =>
   send(grantPeriodsApi.reject, { id, body });
-export const settlePeriod = (id: string, body: BodyOf<typeof grantPeriodsApi.settle>) =>
+export const settlePeriod = (id: string, body: EndpointBody<typeof grantPeriodsApi.settle>) =>
   send(grantPeriodsApi.settle, { id, body });
 export const reopenPeriod = (id: string) => send(grantPeriodsApi.reopen, { id });
 
@@ -60,7 +57,8 @@ export const useClaims = () => usePagedList(listSource(grantClaimsApi.list));
 export const useClaim = (id: string) => useRead(grantClaimsApi.get, { id });
 export const useClaimRows = (id: string, query: { q?: string; differing?: boolean }) =>
   usePagedList(listSource(grantClaimsApi.rows, { id, query }));
-export const payClaim = (id: string, body: BodyOf<typeof grantClaimsApi.pay>) => send(grantClaimsApi.pay, { id, body });
+export const payClaim = (id: string, body: EndpointBody<typeof grantClaimsApi.pay>) =>
+  send(grantClaimsApi.pay, { id, body });
 export const saveClaimDocument = (id: string, format: GrantDocumentFormat) =>
   saveFile(grantClaimsApi.document, { id, query: { format } });
 

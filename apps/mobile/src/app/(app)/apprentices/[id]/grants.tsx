@@ -1,20 +1,14 @@
-import { adminOnly } from '@laeretid/domain';
 import { ContractGrants } from '@/components/grants/ContractGrants';
 import { useApprenticeship } from '@/components/people/apprenticeship';
-import { OnlyFor } from '@/components/shell';
 import { Blank } from '@/components/ui';
 import { useWords } from '@/i18n';
+import { useMe } from '@/services/api';
 
 export default function GrantsTab() {
   const { t } = useWords();
   const { contract } = useApprenticeship();
-  return (
-    <OnlyFor roles={adminOnly}>
-      {contract ? (
-        <ContractGrants contract={contract} />
-      ) : (
-        <Blank icon="grant" title={t('grants.tab.empty')} message={t('grants.tab.emptyMessage')} />
-      )}
-    </OnlyFor>
-  );
+  if (useMe().role !== 'admin')
+    return <Blank icon="lock" title={t('common.notAllowed.title')} message={t('common.notAllowed.message')} />;
+  if (!contract) return <Blank icon="grant" title={t('grants.tab.empty')} message={t('grants.tab.emptyMessage')} />;
+  return <ContractGrants contract={contract} />;
 }
