@@ -2,6 +2,7 @@ import {
   deletionApi,
   retentionApi,
   type DeletionApproval,
+  type EndpointBody,
   type EndpointInput,
   type PurgeInput,
 } from '@laeretid/domain';
@@ -20,8 +21,7 @@ export const useRequest = (id: string) => useRead(deletionApi.get, { id });
 export const useErasurePreview = (id: string, body: DeletionApproval = {}) =>
   useRead(deletionApi.preview, { id, body });
 
-export const requestDeletion = (body: EndpointInput<typeof deletionApi.create>['body']) =>
-  send(deletionApi.create, { body });
+export const requestDeletion = (body: EndpointBody<typeof deletionApi.create>) => send(deletionApi.create, { body });
 
 export const withdrawRequest = (id: string, leaving = false) => send(deletionApi.withdraw, { id }, { leaving });
 

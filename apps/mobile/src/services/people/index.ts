@@ -1,9 +1,7 @@
-import { contractsApi, peopleApi, type Contract, type EndpointInput } from '@laeretid/domain';
+import { contractsApi, peopleApi, type Contract, type EndpointBody, type EndpointInput } from '@laeretid/domain';
 import { listSource, readAhead, send, usePagedList, useRead } from '../api';
 
 type PeopleFilter = EndpointInput<typeof peopleApi.list>['query'];
-type BodyOf<Name extends 'create' | 'update'> = EndpointInput<(typeof peopleApi)[Name]>['body'];
-
 /** Reads nothing without an id. */
 export const usePerson = (id: string | null | undefined) => useRead(peopleApi.get, { id: id ?? '' }, { enabled: !!id });
 
@@ -26,9 +24,10 @@ export const fetchAhead = ({ apprenticeId }: Contract) =>
     readAhead(contractsApi.list, contractsOf(apprenticeId)),
   ]);
 
-export const invitePerson = (body: BodyOf<'create'>) => send(peopleApi.create, { body });
+export const invitePerson = (body: EndpointBody<typeof peopleApi.create>) => send(peopleApi.create, { body });
 
-export const updatePerson = (id: string, body: BodyOf<'update'>) => send(peopleApi.update, { id, body });
+export const updatePerson = (id: string, body: EndpointBody<typeof peopleApi.update>) =>
+  send(peopleApi.update, { id, body });
 
 export const renewInvite = (id: string) => send(peopleApi.renewInvite, { id });
 

@@ -1,4 +1,6 @@
+import { adminOnly } from '@laeretid/domain';
 import { ClaimRun } from '@/components/grants/ClaimRun';
+import { OnlyFor } from '@/components/shell';
 import { PageFrame, QueryGate } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useGrantOverview } from '@/services/grants';
@@ -10,8 +12,10 @@ export default function ClaimRunScreen() {
   const awaiting = overview.isFetchedAfterMount || overview.isPaused ? overview.data?.awaiting : undefined;
   if (awaiting) return <ClaimRun awaiting={awaiting} />;
   return (
-    <PageFrame title={t('grants.run.title')} back="/grants">
-      <QueryGate query={{ ...overview, data: undefined }}>{() => null}</QueryGate>
-    </PageFrame>
+    <OnlyFor roles={adminOnly}>
+      <PageFrame title={t('grants.run.title')} back="/grants">
+        <QueryGate query={{ ...overview, data: undefined }}>{() => null}</QueryGate>
+      </PageFrame>
+    </OnlyFor>
   );
 }
