@@ -1,6 +1,7 @@
 import debounce from 'lodash.debounce';
 import { Children, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useUnsettledPage } from '@/hooks/useKeptPage';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { palette, space, textScale } from '@/theme';
@@ -15,6 +16,7 @@ type SearchProps = { label: string; value: string | undefined; onChange: (text: 
 export function SearchBox({ label, value = '', onChange, autoFocus }: SearchProps) {
   // What is being typed, until it has been reported and come back as `value`.
   const [typed, setTyped] = useState<string>();
+  useUnsettledPage(typed !== undefined);
   const [seen, setSeen] = useState(value);
   if (seen !== value) {
     setSeen(value);

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnsettledPage } from '@/hooks/useKeptPage';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { corners, measures, palette, space } from '@/theme';
@@ -26,6 +27,7 @@ export function Overlay({ title, onClose, actions, tall, children }: OverlayProp
   const { t } = useWords();
   const { isRoomy } = useViewport();
   const insets = useSafeAreaInsets();
+  useUnsettledPage();
 
   // An overlay opened from inside another hides that one from screen readers.
   const [covered, setCovered] = useState(false);

@@ -1,5 +1,4 @@
-import { usePathname } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '@/i18n';
 import { corners, palette, space } from '@/theme';
@@ -7,24 +6,17 @@ import { Touch } from './Touch';
 import { Txt } from './Txt';
 
 function focusTitle() {
-  const title = document.querySelector('h1');
-  title?.setAttribute('tabindex', '-1');
-  title?.focus({ preventScroll: true });
+  // The titles of hidden pages take no focus.
+  for (const title of document.querySelectorAll('h1')) {
+    title.tabIndex = -1;
+    title.focus();
+  }
 }
 
-/** A keyboard's way past the menu, on the web. A page opened from the menu or a list also starts at its title. */
+/** A keyboard's way past the menu, on the web. */
 export function SkipLink() {
   const { t } = useWords();
   const [focused, setFocused] = useState(false);
-  const pathname = usePathname();
-  const shown = useRef(pathname);
-
-  useEffect(() => {
-    if (shown.current === pathname) return;
-    shown.current = pathname;
-    const frame = requestAnimationFrame(() => document.activeElement?.closest('main, [role=dialog]') ?? focusTitle());
-    return () => cancelAnimationFrame(frame);
-  }, [pathname]);
 
   return (
     <Touch
