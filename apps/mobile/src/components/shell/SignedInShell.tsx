@@ -2,6 +2,7 @@ import { Slot, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SkipLink } from '@/components/ui';
 import { useViewport } from '@/hooks/useViewport';
 import { useFreshPerson } from '@/services/accounts';
 import { palette } from '@/theme';
@@ -34,6 +35,7 @@ export function SignedInShell() {
 
   return (
     <View style={[styles.fill, isDesktop && styles.beside]}>
+      {Platform.OS === 'web' && <SkipLink />}
       {isDesktop && <Sidebar />}
       <View role="main" style={[styles.fill, isDesktop && !keyboardShown && { paddingBottom: bottom }]}>
         <Pages />

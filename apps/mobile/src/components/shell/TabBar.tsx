@@ -3,14 +3,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Glyph, Touch, Txt } from '@/components/ui';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
-import { corners, palette, space } from '@/theme';
+import { corners, palette, space, textSize } from '@/theme';
 import { useDestinations } from './destinations';
 import { destinationVia } from './Sidebar';
+
+/** Five labels share the width of a phone, so they follow large text only a little way. */
+const GREATEST_SCALE = 1.15;
 
 export function TabBar() {
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
-  const { isNarrow } = useViewport();
+  const { isNarrow, isRoomy } = useViewport();
   const { tabs, currentTab } = useDestinations();
 
   return (
@@ -39,8 +42,8 @@ export function TabBar() {
               variant="caption"
               color={ink}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
-              style={isNarrow && styles.small}
+              maxFontSizeMultiplier={isRoomy ? undefined : GREATEST_SCALE}
+              style={!isRoomy && (isNarrow ? styles.small : styles.label)}
             >
               {t(tabLabel ?? label)}
             </Txt>
@@ -64,7 +67,8 @@ const styles = StyleSheet.create({
     outlineOffset: -3,
   },
   icon: { paddingHorizontal: space.md, paddingVertical: 3, borderRadius: corners.round },
-  small: { fontSize: 11 },
+  label: textSize(13, 18, GREATEST_SCALE),
+  small: textSize(11, 18, GREATEST_SCALE),
   here: { backgroundColor: palette.accentTint },
   badge: { position: 'absolute', top: -space.xs, left: 28 },
 });

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/theme';
+import { space, textScale } from '@/theme';
 
 type Props = { children: ReactNode; gap?: keyof typeof space };
 
@@ -18,7 +18,10 @@ export function Inline({ children, gap = 'sm' }: Props) {
 export function Columns({ children, gap = 'lg', min = 220 }: Props & { min?: number }) {
   return (
     <View style={[styles.wrap, { gap: space[gap] }]}>
-      {Children.map(children, (child) => child && <View style={[styles.column, { flexBasis: min }]}>{child}</View>)}
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.column, { flexBasis: min * textScale }]}>{child}</View>,
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
-import { corners, palette, space } from '@/theme';
+import { corners, palette, space, textScale } from '@/theme';
 import { Inline } from './Arrange';
 import { Glyph } from './Glyph';
 import type { GlyphName } from './glyphs';
@@ -58,7 +58,7 @@ export function ListRow({
           {title}
         </Txt>
         {!!subtitle && (
-          <Txt variant={bold ? 'label' : 'supporting'} numberOfLines={2}>
+          <Txt variant={bold ? 'label' : 'supporting'} numberOfLines={textScale > 1 ? undefined : 2}>
             {subtitle}
           </Txt>
         )}

@@ -1,9 +1,10 @@
-import { router, useFocusEffect, type Href } from 'expo-router';
-import { useCallback, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
+import { useWindowTitle } from '@/hooks/useWindowTitle';
 import { useWords } from '@/i18n';
-import { space } from '@/theme';
+import { greatestScales, space, textScale, textSize } from '@/theme';
 import { ActionButton } from './ActionButton';
 import { Inline } from './Arrange';
 import { Pill, type PillProps } from './Pill';
@@ -27,12 +28,7 @@ export function goBack(fallback: Href) {
 export function PageTitle({ title, subtitle, pill, back, actions }: PageTitleProps) {
   const { t } = useWords();
   const { isRoomy, isNarrow } = useViewport();
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'web') document.title = `${title} · Læretid`;
-    }, [title]),
-  );
+  useWindowTitle(title);
 
   return (
     <View style={styles.heading}>
@@ -52,8 +48,7 @@ export function PageTitle({ title, subtitle, pill, back, actions }: PageTitlePro
             <Txt
               variant="title"
               heading={1}
-              maxFontSizeMultiplier={1.4}
-              style={[styles.title, isNarrow && styles.small]}
+              style={[styles.title, (isNarrow || (!isRoomy && textScale > 1)) && styles.small]}
             >
               {title}
             </Txt>
@@ -77,8 +72,8 @@ const styles = StyleSheet.create({
   line: { gap: space.md },
   beside: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   titles: { gap: space.xs },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 280 * textScale },
   // Keeps a long Norwegian word on one line.
-  small: { fontSize: 27, lineHeight: 33 },
+  small: textSize(27, 33, greatestScales.title),
   title: { maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, palette, space, tones, type Tone } from '@/theme';
+import { corners, palette, space, textSize, tones, type Tone } from '@/theme';
 import { Txt } from './Txt';
 
 export type PillProps = { label: string; tone?: Tone };
@@ -19,7 +19,7 @@ export function CountBadge({ count }: { count: number | undefined }) {
   if (!count) return null;
   return (
     <View style={styles.badge}>
-      <Txt variant="caption" color={palette.onAccent} style={styles.word}>
+      <Txt variant="caption" color={palette.onAccent} maxFontSizeMultiplier={1.3} style={[styles.word, styles.count]}>
         {count > 99 ? '99+' : count}
       </Txt>
     </View>
@@ -29,6 +29,7 @@ export function CountBadge({ count }: { count: number | undefined }) {
 const styles = StyleSheet.create({
   pill: { maxWidth: '100%', paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: corners.round },
   word: { fontWeight: '700', textAlign: 'center' },
+  count: textSize(13, 18, 1.3),
   badge: {
     minWidth: 20,
     paddingHorizontal: space.xs,

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { lettering, palette, tones, type Tone } from '@/theme';
+import { greatestScales, lettering, palette, tones, type Tone } from '@/theme';
 
 type Variant = keyof typeof lettering;
 
@@ -16,6 +16,7 @@ export function Txt({ variant = 'body', tone, color, heading, style, ...rest }: 
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={greatestScales[variant]}
       style={[styles[variant], !!ink && { color: ink }, style]}
       {...rest}
     />
