@@ -23,6 +23,8 @@ type Props = {
   badge?: ReactNode;
   href?: Href;
   onPress?: () => void;
+  /** For a row that unfolds in place: whether it is open. */
+  expanded?: boolean;
   /** Controls beside the pressable part, such as a tick box before it or buttons after it. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -38,6 +40,7 @@ export function ListRow({
   badge,
   href,
   onPress,
+  expanded,
   leading,
   trailing,
 }: Props) {
@@ -80,7 +83,9 @@ export function ListRow({
       )}
       {isRoomy && status && <View style={styles.status}>{status}</View>}
       {badge}
-      {opens && <Glyph name="forward" color={palette.fieldBorder} />}
+      {opens && (
+        <Glyph name={expanded === undefined ? 'forward' : expanded ? 'up' : 'down'} color={palette.fieldBorder} />
+      )}
     </>
   );
 
@@ -88,7 +93,7 @@ export function ListRow({
     <View style={styles.row}>
       {leading && <View style={styles.leading}>{leading}</View>}
       {opens ? (
-        <Touch href={href} onPress={onPress} style={styles.main} activeStyle={styles.active}>
+        <Touch href={href} onPress={onPress} aria-expanded={expanded} style={styles.main} activeStyle={styles.active}>
           {content}
         </Touch>
       ) : (
