@@ -1,8 +1,9 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions } from 'react-native';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { measures, space } from '@/theme';
 
-export function useViewport() {
-  const { width } = useWindowDimensions();
+function viewportOf(width: number) {
   const isDesktop = width > measures.desktopAbove;
   return {
     isDesktop,
@@ -11,3 +12,13 @@ export function useViewport() {
     gutter: isDesktop ? space.xxl : space.lg,
   };
 }
+
+const useWindow = create(() => viewportOf(Dimensions.get('window').width));
+
+// Only a crossed breakpoint redraws the pages, and not each step of a resize or an opening keyboard.
+Dimensions.addEventListener('change', ({ window }) => {
+  const viewport = viewportOf(window.width);
+  if (!shallow(viewport, useWindow.getState())) useWindow.setState(viewport);
+});
+
+export const useViewport = () => useWindow();

@@ -1,14 +1,32 @@
 import { roleWords } from '@laeretid/domain';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { Glyph, Touch, Txt } from '@/components/ui';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Glyph, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
 import { corners, measures, palette, space } from '@/theme';
 import { Brand } from './Brand';
+import { DestinationLink, type DestinationProps } from './DestinationLink';
 import { useDestinations } from './destinations';
 
-/** A browser keeps every visit in its history; a phone starts each destination afresh. */
-export const destinationVia = Platform.OS === 'web' ? 'push' : 'restart';
+function SidebarLink({ destination, here }: DestinationProps) {
+  const { t } = useWords();
+  const { icon, label, Badge } = destination;
+  const ink = here ? palette.onAccent : palette.onSidebar;
+  return (
+    <DestinationLink
+      destination={destination}
+      here={here}
+      style={[styles.link, here && styles.here]}
+      activeStyle={!here && styles.active}
+    >
+      <Glyph name={icon} color={ink} />
+      <Txt variant="strong" color={ink} style={[styles.label, !here && styles.regular]}>
+        {t(label)}
+      </Txt>
+      {Badge && <Badge />}
+    </DestinationLink>
+  );
+}
 
 export function Sidebar() {
   const { t, say } = useWords();
@@ -21,26 +39,9 @@ export function Sidebar() {
         <Brand color={palette.onAccent} />
       </View>
       <ScrollView contentContainerStyle={styles.links}>
-        {all.map(({ href, icon, label, Badge }) => {
-          const here = href === current?.href;
-          const ink = here ? palette.onAccent : palette.onSidebar;
-          return (
-            <Touch
-              key={href}
-              href={href}
-              via={destinationVia}
-              aria-current={here ? 'page' : undefined}
-              style={[styles.link, here && styles.here]}
-              activeStyle={!here && styles.active}
-            >
-              <Glyph name={icon} color={ink} />
-              <Txt variant="strong" color={ink} style={[styles.label, !here && styles.regular]}>
-                {t(label)}
-              </Txt>
-              {Badge && <Badge />}
-            </Touch>
-          );
-        })}
+        {all.map((destination) => (
+          <SidebarLink key={destination.href} destination={destination} here={destination === current} />
+        ))}
       </ScrollView>
       <View style={styles.person}>
         <Txt variant="label" color={palette.onAccent} numberOfLines={1}>

@@ -40,7 +40,8 @@ const MAX_TABS = 5;
 
 export function useDestinations() {
   const { role } = useMe();
-  const pathname = usePathname();
+  // The import has no entry of its own.
+  const pathname = usePathname().replace(/^\/import\b/, '/apprentices');
   const all = destinations.filter((destination) => destination.roles.includes(role));
   const overflow = all.length > MAX_TABS ? all.slice(MAX_TABS - 1) : [];
   const MoreBadge = overflow.some(({ Badge }) => Badge === MessagesBadge) ? UnreadBadge : NoticesBadge;

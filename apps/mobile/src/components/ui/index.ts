@@ -27,6 +27,6 @@ export { confirm } from './question';
 export { useReveal } from './Scroller';
 export { SkipLink } from './SkipLink';
 export { TabStrip } from './TabStrip';
-export { Touch } from './Touch';
+export { Touch, type TouchProps } from './Touch';
 export { Txt } from './Txt';
 export { confirmDiscard, hasUnsavedText, mayLeave, watchUnsavedText } from './unsavedText';
