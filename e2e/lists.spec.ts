@@ -1,4 +1,6 @@
-import { expect, test } from './support';
+import { deletionApi } from '@laeretid/domain';
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, test } from './support';
 
 test('Back returns to the same place in a long list, and the menu starts it from the top', async ({
   office,
@@ -24,4 +26,110 @@ test('Back returns to the same place in a long list, and the menu starts it from
   await page.getByRole('link', { name: 'Home' }).click();
   await page.getByRole('navigation').getByRole('link', { name: 'Contracts' }).click();
   await expect(title).toBeInViewport();
+});
+
+const openFromMenu = async (page: Page, name: string) => {
+  await page.getByRole('navigation').getByRole('link', { name }).click();
+  await expect(page.getByRole('heading', { level: 1, name })).toBeVisible();
+  await expect(page).toHaveTitle(`${name} · Læretid`);
+};
+
+test('a page that was left is out of reach and silent, and reads again when it is shown', async ({
+  office,
+  openAs,
+}) => {
+  await office.addApprenticeship();
+  const page = await openAs(office.admin, '/contracts?q=Emma');
+  const row = page.getByRole('link', { name: /Emma Solberg/ });
+  await row.press('Enter');
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await page.goBack();
+  await expect(row).toBeFocused();
+  await expect(page.getByRole('searchbox')).toHaveValue('Emma');
+
+  await openFromMenu(page, 'Contracts');
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await openFromMenu(page, 'Profile');
+  await expect(row).toHaveCount(0);
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  await expectAccessible(page);
+
+  await office.addApprenticeship();
+  const asked: string[] = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await page.getByRole('textbox', { name: 'Name' }).fill('Anne Lie');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('alert').getByText('Saved')).toBeVisible();
+  expect(asked).not.toContain('/api/contracts');
+
+  await openFromMenu(page, 'Contracts');
+  await expect(page.getByRole('link', { name: /Active/ })).toHaveCount(2);
+});
+
+test('neither discarded text nor an open dialog comes back with a page', async ({ office, openAs }) => {
+  const page = await openAs(office.admin, '/profile');
+  const name = page.getByRole('textbox', { name: 'Name' });
+  const saved = await name.inputValue();
+  await name.fill('Half a na');
+  await page.getByRole('navigation').getByRole('link', { name: 'Contracts' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page).toHaveURL('/contracts');
+  await openFromMenu(page, 'Profile');
+  await expect(name).toHaveValue(saved);
+
+  await page.getByRole('button', { name: 'Change password' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goForward();
+  await expect(name).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('no hidden page outlasts an erasure or the sign-in', async ({ office, openAs }) => {
+  const { apprentice } = await office.addApprenticeship();
+  const page = await openAs(office.admin, '/contracts');
+  await expect(page.getByText('Emma Solberg')).toBeVisible();
+  await openFromMenu(page, 'Companies');
+  await expect(page.getByText('Emma Solberg')).toBeAttached();
+
+  const { id } = await office.admin.call(deletionApi.create, { body: { personId: apprentice.id } });
+  await office.admin.call(deletionApi.approve, { id, body: {} });
+  await openFromMenu(page, 'Profile');
+  await expect(page.getByText('Emma Solberg')).toHaveCount(0);
+
+  await openFromMenu(page, 'Companies');
+  await expect(page.getByText('Fjord Bygg AS')).toBeVisible();
+  await openFromMenu(page, 'Profile');
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await expect(page.getByText('Fjord Bygg AS')).toHaveCount(0);
+});
+
+test('a long list is not fetched again page by page', async ({ office, openAs }) => {
+  for (let count = 0; count < 110; count++) await office.addCompany(`Bedrift ${1000 + count}`);
+  const page = await openAs(office.admin, '/companies');
+  const last = page.getByRole('link', { name: /Bedrift 1109/ });
+  await page.getByRole('link', { name: /Bedrift 1002/ }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(last).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await last.click();
+  await expect(page.getByRole('heading', { name: 'Bedrift 1109' })).toBeVisible();
+
+  const asked: string[] = [];
+  page.on(
+    'request',
+    (request) => new URL(request.url()).pathname === '/api/organisations' && asked.push(request.url()),
+  );
+  await page.goBack();
+  await expect(last).toBeInViewport();
+  await openFromMenu(page, 'Profile');
+  expect(asked).toEqual([]);
+
+  await openFromMenu(page, 'Companies');
+  await expect(page.getByRole('link', { name: /Bedrift 1000/ })).toBeInViewport();
+  await expect.poll(() => asked).toHaveLength(1);
 });

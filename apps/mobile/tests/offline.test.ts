@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { launchCameraAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { queryClient, useSession } from '@/services/api';
+import { MAX_ANSWERS } from '@/services/api/cache';
 import { readAhead, readKey } from '@/services/api/reading';
 import { restoreCache } from '@/services/api/storedCache';
 import { pickPhoto } from '@/services/files';
@@ -20,11 +21,12 @@ test('the camera is not opened without permission', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
-test('the stored cache keeps the newest answers within its bound, for their owner alone', async () => {
+test('the cache keeps the newest answers within its bounds, for their owner alone', async () => {
   jest.useFakeTimers();
   useSession.setState({ token: 'token', person: { id: 'kari' } as Person });
-  for (let id = 1; id <= 5000; id++)
-    queryClient.setQueryData(['/contracts/:id', { id }], { name: 'ø'.repeat(600) }, { updatedAt: id });
+  for (let id = 1; id <= 2000; id++)
+    queryClient.setQueryData(['/contracts/:id', { id }], { name: 'ø'.repeat(2000) }, { updatedAt: id });
+  expect(queryClient.getQueryCache().getAll()).toHaveLength(MAX_ANSWERS);
   await jest.advanceTimersByTimeAsync(3_000);
   const stored = (await AsyncStorage.getItem('laeretid.cache')) ?? '';
   expect(Buffer.byteLength(stored)).toBeLessThan(Platform.OS === 'android' ? 2_000_000 : 3_000_000);
@@ -33,7 +35,7 @@ test('the stored cache keeps the newest answers within its bound, for their owne
   await restoreCache('geir');
   expect(queryClient.getQueryCache().getAll()).toEqual([]);
   await restoreCache('kari');
-  expect(queryClient.getQueryData(['/contracts/:id', { id: 5000 }])).toBeDefined();
+  expect(queryClient.getQueryData(['/contracts/:id', { id: 2000 }])).toBeDefined();
   expect(queryClient.getQueryData(['/contracts/:id', { id: 1 }])).toBeUndefined();
 });
 

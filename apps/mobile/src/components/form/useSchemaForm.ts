@@ -12,6 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
+import { useUnsettledPage } from '@/hooks/useKeptPage';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { currentWords } from '@/i18n';
 import { ApiFailure, describeFailure, refreshScreen, reportFailure } from '@/services/api';
@@ -89,6 +90,7 @@ export function useSchemaForm<Values extends FieldValues, Body, Result>({
     unsaved.current = isDirty;
   }, [isDirty]);
   useLeaveGuard(() => guarded && unsaved.current);
+  useUnsettledPage(isDirty || !!failure);
 
   // Once typing starts the form keeps its `updatedAt`, so someone else's edit is never overwritten unseen.
   const follows = !isDirty || reloaded;

@@ -1,19 +1,12 @@
-import { Slot, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SkipLink } from '@/components/ui';
 import { useViewport } from '@/hooks/useViewport';
 import { useFreshPerson } from '@/services/accounts';
-import { palette } from '@/theme';
+import { Pages } from './Pages';
 import { Sidebar } from './Sidebar';
 import { TabBar } from './TabBar';
-
-/** A phone stacks its pages; a browser has its own history, and keeps only the current page. */
-export function Pages() {
-  if (Platform.OS === 'web') return <Slot />;
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }} />;
-}
 
 function useKeyboardShown() {
   const [shown, setShown] = useState(false);

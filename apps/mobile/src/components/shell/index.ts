@@ -2,5 +2,6 @@ export { Brand } from './Brand';
 export { Crashed, DeadEnd, OnlyFor } from './DeadEnds';
 export { useDestinations } from './destinations';
 export { OfflineBanner } from './OfflineBanner';
-export { Pages, SignedInShell } from './SignedInShell';
+export { Pages } from './Pages';
+export { SignedInShell } from './SignedInShell';
 export { Toasts } from './Toasts';

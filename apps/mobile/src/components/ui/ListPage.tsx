@@ -75,7 +75,7 @@ export function ListPage<Item extends { id: string }>({
   const column = useColumn('content');
   const [pulled, setPulled] = useState(false);
   const items = readableData(list) ?? [];
-  const place = useListPlace<Item>(items.length);
+  const place = useListPlace(list);
   const noMatches: BlankProps = {
     icon: 'search',
     title: t('common.noMatches.title'),
@@ -113,7 +113,6 @@ export function ListPage<Item extends { id: string }>({
             </QueryGate>
           </View>
         }
-        onEndReached={list.error ? undefined : list.loadMore}
         onEndReachedThreshold={1}
         refreshing={pulled}
         onRefresh={pull}

@@ -19,10 +19,23 @@ export const queryClient = new QueryClient({
       retry: (failures, error) =>
         failures < 1 && error instanceof ApiFailure && error.isPassing && error.kind !== 'timeout',
       retryDelay: 500,
-      // What was fetched must stay readable offline. The stored copy has a bound of its own.
+      // What was fetched must stay readable offline, so the cache is bounded by size and not by age.
       gcTime: Infinity,
     },
   },
+});
+
+export const MAX_ANSWERS = 1_000;
+
+queryClient.getQueryCache().subscribe(({ type, query: added }) => {
+  if (type !== 'added') return;
+  const cache = queryClient.getQueryCache();
+  const all = cache.getAll();
+  if (all.length <= MAX_ANSWERS) return;
+  const [oldest] = all
+    .filter((query) => query !== added && query.getObserversCount() === 0 && query.state.fetchStatus === 'idle')
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
+  if (oldest) cache.remove(oldest);
 });
 
 useSession.subscribe(({ token }, before) => {

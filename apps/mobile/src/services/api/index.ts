@@ -13,4 +13,4 @@ export {
   type Loadable,
   type PagedList,
 } from './reading';
-export { endSession, useErasures, useMe, useSession, type SessionEnd } from './session';
+export { endSession, onErasure, useErasures, useMe, useSession, type SessionEnd } from './session';

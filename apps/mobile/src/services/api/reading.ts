@@ -1,18 +1,27 @@
 import type { Endpoint, EndpointReply, Page } from '@laeretid/domain';
 import {
+  hashKey,
   infiniteQueryOptions,
   keepPreviousData,
   queryOptions,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
 } from '@tanstack/react-query';
+import { useIsPageShown } from '@/hooks/useKeptPage';
 import { queryClient } from './cache';
 import { requestEndpoint, type AnyInput, type CallArguments } from './call';
 
 /** What `QueryGate` needs of a query. */
 export type Loadable<Data> = { data: Data | undefined; error: Error | null; isPaused: boolean; refetch: () => unknown };
 
-export type PagedList<Item> = Loadable<Item[]> & { hasMore: boolean; isLoadingMore: boolean; loadMore: () => void };
+export type PagedList<Item> = Loadable<Item[]> & {
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  /** Forgets all but the first page, so that no more than that is fetched again. */
+  rewind: () => void;
+};
 
 type ReadOptions = {
   enabled?: boolean;
@@ -36,6 +45,7 @@ export function useRead<E extends Endpoint>(endpoint: E, ...[input, options]: Ca
   return useQuery<EndpointReply<E>>({
     ...readQuery(endpoint, input),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
+    subscribed: useIsPageShown(),
     ...rest,
   });
 }
@@ -69,26 +79,46 @@ const listQuery = <Item>(source: ListSource<Item>) =>
     getNextPageParam: (page) => page.nextCursor,
   });
 
+export const firstPages = <Item>({ pages, pageParams }: InfiniteData<Item>, count: number) => ({
+  pages: pages.slice(0, count),
+  pageParams: pageParams.slice(0, count),
+});
+
+function rewind(queryHash: string) {
+  const query = queryClient.getQueryCache().get<InfiniteData<unknown>>(queryHash);
+  if (query?.state.data && query.state.data.pages.length > 1) query.setState({ data: firstPages(query.state.data, 1) });
+}
+
+const LONG_LIST = { pages: 2, staleTime: 5 * 60_000 };
+
 export function usePagedList<Item>(
   source: ListSource<Item>,
   { keepPrevious = true, ...rest }: ReadOptions = {},
 ): PagedList<Item> {
-  const query = useInfiniteQuery({
-    ...listQuery(source),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-    ...rest,
-  });
+  const { data, error, isPaused, isPlaceholderData, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
+    useInfiniteQuery({
+      ...listQuery(source),
+      placeholderData: keepPrevious ? keepPreviousData : undefined,
+      subscribed: useIsPageShown(),
+      // A list is fetched again page by page, so a long one waits for a change or for a while.
+      staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > LONG_LIST.pages ? LONG_LIST.staleTime : 0),
+      ...rest,
+    });
   // Offline, the rows of the previous filter would stay for good and pass for this one's.
-  const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
+  const pages = isPlaceholderData && isPaused ? undefined : data?.pages;
+  const items = pages?.flatMap((page) => page.items);
+  // A source is made anew at each render, and the list must not seem to change with it.
+  const hash = hashKey(source.key);
 
   return {
-    data: pages?.flatMap((page) => page.items),
-    error: query.error,
-    isPaused: query.isPaused,
-    refetch: query.refetch,
-    hasMore: query.hasNextPage,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+    data: items,
+    error,
+    isPaused,
+    refetch,
+    hasMore: hasNextPage,
+    isLoadingMore: isFetchingNextPage,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    rewind: () => rewind(hash),
   };
 }
 

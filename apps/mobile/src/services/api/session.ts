@@ -30,6 +30,11 @@ export const useSession = create<Session>()(
 /** How many erasures the office had made at the last reply. */
 export const useErasures = create<{ count?: string }>(() => ({}));
 
+export const onErasure = (listener: () => void) =>
+  useErasures.subscribe(({ count }, before) => {
+    if (count !== undefined && before.count !== undefined && count !== before.count) listener();
+  });
+
 export const endSession = (ended: SessionEnd) => useSession.setState({ token: null, ended });
 
 /** The signed-in person. For screens inside the guarded group. */

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { hydrate, type DehydratedState, type Query } from '@tanstack/react-query';
+import { hydrate, type DehydratedState, type InfiniteData, type Query } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { Platform } from 'react-native';
 import { ApiFailure } from './apiFailure';
 import { queryClient } from './cache';
-import { useErasures, useSession } from './session';
+import { firstPages } from './reading';
+import { onErasure, useErasures, useSession } from './session';
 
 const KEY = 'laeretid.cache';
 const FORMAT = 1;
@@ -18,6 +19,9 @@ const isWithdrawn = (error: unknown) => error instanceof ApiFailure && ['missing
 
 let erasureSeenAt = 0;
 
+/** The answers in the stored copy. One that is fetched again unchanged stays the same object, and needs no write. */
+let written = new WeakSet<object>();
+
 // Attachments are keyed by a name rather than a path, and stay in memory.
 const isStorable = ({ queryKey, state }: Query) =>
   String(queryKey[0]).startsWith('/') &&
@@ -30,14 +34,15 @@ function newestThatFit(): string[] {
   const queries = queryClient.getQueryCache().getAll().filter(isStorable);
   let room = MAX_CHARACTERS;
   const kept: string[] = [];
+  written = new WeakSet();
   for (const { queryKey, queryHash, state } of queries.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)) {
-    const { pages, pageParams } = state.data as { pages?: unknown[]; pageParams?: unknown[] };
-    const data = pages && pageParams ? { pages: pages.slice(0, 2), pageParams: pageParams.slice(0, 2) } : state.data;
+    const data = queryKey.at(-1) === 'pages' ? firstPages(state.data as InfiniteData<unknown>, 2) : state.data;
     const settled = { ...state, data, status: 'success', fetchStatus: 'idle', error: null, fetchFailureReason: null };
     const text = JSON.stringify({ queryKey, queryHash, state: settled });
     if (text.length >= room) continue;
     room -= text.length + 1;
     kept.push(text);
+    written.add(Object(state.data));
   }
   return kept;
 }
@@ -54,7 +59,10 @@ const store = debounce(
   { maxWait: 2_000 },
 );
 
-export const dropStoredCache = () => AsyncStorage.removeItem(KEY);
+export function dropStoredCache() {
+  written = new WeakSet();
+  return AsyncStorage.removeItem(KEY);
+}
 
 export async function restoreCache(personId: string) {
   const stored = JSON.parse((await AsyncStorage.getItem(KEY)) ?? 'null') as Stored | null;
@@ -69,12 +77,11 @@ queryClient.getQueryCache().subscribe((event) => {
   if (event.type !== 'updated' || !['success', 'error'].includes(event.action.type)) return;
   const { query } = event;
   if (isWithdrawn(query.state.error) && query.state.data !== undefined) query.setState({ data: undefined });
-  store();
+  if (!written.has(Object(query.state.data))) store();
 });
 
 // Someone was erased, and any answer fetched before may hold their data.
-useErasures.subscribe(({ count }, before) => {
-  if (count === undefined || before.count === undefined || count === before.count) return;
+onErasure(() => {
   erasureSeenAt = Date.now();
   void dropStoredCache();
   // What is on screen is fetched again rather than removed, which would close an open form.

@@ -1,0 +1,42 @@
+import { Navigator } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { onErasure } from '@/services/api';
+import { afterVisit, type KeptPage } from './keptPages';
+import { PageLayer } from './PageLayer.web';
+
+/** Room for a whole menu and a few records. */
+const MAX_HIDDEN = CSS.supports('content-visibility', 'hidden') ? 16 : 0;
+
+function KeptPages({ route, content }: Omit<KeptPage, 'id'>) {
+  const [pages, setPages] = useState<KeptPage[]>([]);
+  if (pages[0]?.content !== content) setPages(afterVisit(pages, route, content, MAX_HIDDEN));
+
+  // Someone was erased, and a hidden page may still hold their data.
+  useEffect(() => onErasure(() => setPages((all) => all.slice(0, 1))), []);
+
+  const [drop] = useState(() => (id: number) => setPages((all) => all.filter((page) => page.id !== id)));
+
+  // The order in the document stays fixed, since a moved element loses its layout and its scroll position.
+  return [...pages]
+    .sort((a, b) => a.id - b.id)
+    .map((page) => <PageLayer key={page.id} page={page} shown={page === pages[0]} onDrop={drop} />);
+}
+
+function CurrentVisit() {
+  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const route = state.routes[state.index]!;
+  return (
+    <NavigationContent>
+      <KeptPages route={route} content={descriptors[route.key]!.render()} />
+    </NavigationContent>
+  );
+}
+
+/** A browser has its own history. Pages that were left stay mounted and hidden, so that they show again at once. */
+export function Pages() {
+  return (
+    <Navigator>
+      <CurrentVisit />
+    </Navigator>
+  );
+}
