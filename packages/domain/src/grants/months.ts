@@ -36,13 +36,17 @@ export const monthName = (month: number, language: Language): string => monthNam
 const nameOf = (month: YearMonth, language: Language) => monthName(Number(month.slice(5, 7)), language);
 const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** `August 2026`, `January–June 2026` or `November 2025–February 2026`. */
-export function formatMonths({ from, to }: MonthRange, language: Language): string {
+/** `August 2026`, `January–June 2026` or `November 2025–February 2026`. Lower case in Norwegian. */
+export function monthsInText({ from, to }: MonthRange, language: Language): string {
   const last = `${nameOf(to, language)} ${to.slice(0, 4)}`;
-  if (from === to) return capitalised(last);
+  if (from === to) return last;
   const year = from.slice(0, 4) === to.slice(0, 4) ? '' : ` ${from.slice(0, 4)}`;
-  return capitalised(`${nameOf(from, language)}${year}–${last}`);
+  return `${nameOf(from, language)}${year}–${last}`;
 }
+
+/** For a title or a label. */
+export const formatMonths = (months: MonthRange, language: Language): string =>
+  capitalised(monthsInText(months, language));
 
 export const formatMonth = (month: YearMonth, language: Language): string =>
   formatMonths({ from: month, to: month }, language);

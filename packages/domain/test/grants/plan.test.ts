@@ -5,6 +5,7 @@ import {
   describeWorking,
   formatMonths,
   halfYearOf,
+  monthsInText,
   planGrantPeriods,
   skippedGrants,
   splitGrant,
@@ -110,6 +111,7 @@ test('"Grants claimed until" skips the periods that end by that day', () => {
 
 test('months are named in both languages', () => {
   expect(formatMonths(halfYearOf('2026-09'), 'nb')).toBe('Juli–desember 2026');
+  expect(monthsInText(halfYearOf('2026-09'), 'nb')).toBe('juli–desember 2026');
   expect(formatMonths({ from: '2025-11', to: '2026-02' }, 'en')).toBe('November 2025–February 2026');
 });
 

@@ -1,12 +1,32 @@
-import type { Organisation } from '@laeretid/domain';
+import { formatOrgNumber, type Organisation } from '@laeretid/domain';
 import { useState } from 'react';
 import { ContractRow } from '@/components/contracts/ContractRow';
+import { ContactLink } from '@/components/people/ContactLink';
 import { InviteDialog } from '@/components/people/dialogs';
 import { unusualAccessPill } from '@/components/people/pills';
-import { ActionButton, ListRow, PagedRows, PageSection } from '@/components/ui';
+import { ActionButton, Facts, ListRow, PagedRows, PageSection, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useContracts } from '@/services/contracts';
 import { usePeople } from '@/services/people';
+
+export function CompanyFacts({ company }: { company: Organisation }) {
+  const { t } = useWords();
+  return (
+    <Panel>
+      <Facts
+        items={[
+          { label: t('common.orgNumber'), value: formatOrgNumber(company.orgNumber) },
+          { label: t('companies.contactName'), value: company.contactName },
+          {
+            label: t('common.email'),
+            value: company.contactEmail && <ContactLink scheme="mailto" text={company.contactEmail} />,
+            long: true,
+          },
+        ]}
+      />
+    </Panel>
+  );
+}
 
 export function CompanyContacts({ company }: { company: Organisation }) {
   const words = useWords();
@@ -61,14 +81,14 @@ export function CompanyContracts({ companyId }: { companyId: string }) {
           compact
           variant="outlined"
           icon="add"
-          label={t('companies.newContract')}
+          label={t('contracts.new')}
           href={{ pathname: '/contracts/new', params: { companyId } }}
         />
       }
     >
       <PagedRows
         list={contracts}
-        empty={{ icon: 'contract', title: t('companies.noContracts') }}
+        empty={{ icon: 'contract', title: t('contracts.empty') }}
         renderRow={(contract) => <ContractRow contract={contract} omit="company" />}
       />
     </PageSection>

@@ -1,10 +1,10 @@
 import { companyChange, limits, todayInOslo } from '@laeretid/domain';
 import { router } from 'expo-router';
+import { CompanyField } from '@/components/companies/CompanyField';
 import { AttachmentField } from '@/components/files';
-import { DateField, FormDialog, RecordField, TextField, useSchemaForm } from '@/components/form';
+import { DateField, FormDialog, TextField, useSchemaForm } from '@/components/form';
 import { Columns, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { searchCompanies } from '@/services/companies';
 import { changeCompany } from '@/services/contracts';
 import { toast } from '@/services/device';
 import { ChangePreview } from './ChangePreview';
@@ -34,7 +34,7 @@ export function ChangeCompanyDialog({ contract, onClose }: ContractDialogProps) 
   return (
     <FormDialog form={form} title={title} label={title} onClose={onClose}>
       <Txt>{t('contracts.changeCompany.message', { company: contract.companyName })}</Txt>
-      <RecordField form={form} name="companyId" label={t('contracts.changeCompany.company')} search={searchCompanies} />
+      <CompanyField form={form} label={t('contracts.changeCompany.company')} />
       <Columns min={200}>
         <DateField form={form} name="date" label={t('contracts.changeCompany.lastDay')} />
         <DateField form={form} name="endDate" label={t('contracts.changeCompany.endDate')} />

@@ -11,9 +11,9 @@ import { useFormState, useWatch, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { SchemaForm } from '@/components/form';
 import { GrantEffectSummary } from '@/components/grants/GrantEffectSummary';
-import { Callout, Pile, Spinner } from '@/components/ui';
+import { ActionButton, Callout, Pile, Spinner } from '@/components/ui';
 import { useWords, type Words } from '@/i18n';
-import { describeFailure } from '@/services/api';
+import { ApiFailure, describeFailure } from '@/services/api';
 import { useContractPreview, type ContractChange } from '@/services/contracts';
 import { contractSpan } from './ContractRow';
 
@@ -69,14 +69,23 @@ export function ChangePreview<Values extends FieldValues, Body>({
   const { control } = form;
   const typed = useWatch({ control });
   const { errors } = useFormState({ control });
-  const { isValid, preview, error, isOutdated } = useContractPreview(change, contract, values ?? typed, {
+  const { isValid, preview, error, isOutdated, refetch } = useContractPreview(change, contract, values ?? typed, {
     paused: form.isSubmitting,
   });
 
   if (!isValid) return null;
   if (error) {
     const formTellsIt = !!form.failure || Object.keys(errors).length > 0;
-    return formTellsIt ? null : <Callout tone="wrong" message={describeFailure(error, words)} />;
+    const retry = error instanceof ApiFailure && error.isPassing && (
+      <ActionButton
+        compact
+        variant="outlined"
+        icon="refresh"
+        label={words.t('common.retry')}
+        onPress={() => refetch()}
+      />
+    );
+    return formTellsIt ? null : <Callout tone="wrong" message={describeFailure(error, words)} action={retry} />;
   }
   if (!preview) return <Spinner />;
 

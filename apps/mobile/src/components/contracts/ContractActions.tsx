@@ -1,7 +1,7 @@
 import { allowsContractAction, hasEnded, type Contract } from '@laeretid/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { ActionButton, confirm, Inline } from '@/components/ui';
+import { ActionButton, ButtonGroup, confirm } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { discardDraft } from '@/services/contracts';
 import { toast } from '@/services/device';
@@ -42,7 +42,7 @@ export function ContractActions({ contract }: { contract: Contract }) {
   return (
     <>
       {!hasEnded(status) && (
-        <Inline>
+        <ButtonGroup>
           {actions
             .filter(({ name }) => allowsContractAction(status, name))
             .map((action) => (
@@ -56,9 +56,9 @@ export function ContractActions({ contract }: { contract: Contract }) {
               />
             ))}
           {allowsContractAction(status, 'discard') && (
-            <ActionButton variant="text" icon="delete" label={t('contracts.discard')} onPress={discard} />
+            <ActionButton compact variant="text" icon="delete" label={t('contracts.discard')} onPress={discard} />
           )}
-        </Inline>
+        </ButtonGroup>
       )}
       {Ask && <Ask contract={contract} onClose={() => setOpen(undefined)} />}
     </>

@@ -2,74 +2,19 @@ import { isIsoDate, todayInOslo, type Contract } from '@laeretid/domain';
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { AttachmentField } from '@/components/files';
-import { DateField, FormActions, RecordField, useSchemaForm } from '@/components/form';
+import { DateField, FormActions, useSchemaForm } from '@/components/form';
 import { SchemeFields } from '@/components/grants/SchemeFields';
-import { TradeField } from '@/components/offices/TradeField';
 import { ActionButton, Columns, goBack, Panel } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { searchCompanies, useCompany } from '@/services/companies';
 import { createContract, updateContract } from '@/services/contracts';
 import { toast } from '@/services/device';
-import { searchAdministrators, searchApprentices, usePerson } from '@/services/people';
 import { ChangePreview } from './ChangePreview';
 import { contractFormSchema, valuesOf, type ContractFormBody, type ContractFormState } from './formValues';
+import { PartyFields } from './PartyFields';
 import { PeriodFields } from './PeriodFields';
 import { SkippedWork } from './SkippedWork';
 
 type PartProps = { form: ContractFormState; stored?: Contract };
-
-function PartyFields({ form, stored }: PartProps) {
-  const { t } = useWords();
-  const [apprenticeId, companyId, responsibleId] = useWatch({
-    control: form.control,
-    name: ['apprenticeId', 'companyId', 'responsibleId'],
-  });
-  const apprentice = usePerson(apprenticeId).data;
-  const company = useCompany(companyId).data;
-  const responsible = usePerson(responsibleId).data;
-  const isFixed = !!stored?.activatedAt;
-
-  return (
-    <Panel title={t('contracts.form.parties')} subtitle={isFixed ? t('contracts.form.partiesFixed') : undefined}>
-      <Columns>
-        <RecordField
-          form={form}
-          name="apprenticeId"
-          label={t('contracts.apprentice')}
-          search={searchApprentices}
-          valueName={apprentice?.name ?? stored?.apprenticeName}
-          describe={({ email, companyName }) => [email, companyName].filter(Boolean).join(' · ')}
-          onPick={({ trade }) =>
-            trade &&
-            !form.getValues('trade') &&
-            form.setValue('trade', trade, { shouldDirty: true, shouldValidate: true })
-          }
-          disabled={isFixed}
-        />
-        <RecordField
-          form={form}
-          name="companyId"
-          label={t('contracts.company')}
-          search={searchCompanies}
-          valueName={company?.name ?? stored?.companyName}
-          describe={({ orgNumber }) => orgNumber}
-          disabled={isFixed}
-        />
-      </Columns>
-      <Columns>
-        <TradeField form={form} name="trade" />
-        <RecordField
-          form={form}
-          name="responsibleId"
-          label={t('contracts.responsible')}
-          search={searchAdministrators}
-          valueName={responsible?.name}
-          optional
-        />
-      </Columns>
-    </Panel>
-  );
-}
 
 function AlreadyRunningFields({ form, stored, body }: PartProps & { body?: ContractFormBody }) {
   const { t } = useWords();

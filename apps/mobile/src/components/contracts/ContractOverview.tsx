@@ -1,4 +1,4 @@
-import { daysAway, formatDate, formatMonths, hasEnded, type Contract, type ContractBreak } from '@laeretid/domain';
+import { daysAway, formatDate, hasEnded, monthsInText, type Contract, type ContractBreak } from '@laeretid/domain';
 import { AttachmentView } from '@/components/files';
 import { HistoryList } from '@/components/history/HistoryList';
 import { ActionButton, Callout, Facts, Inline, PageSection, Panel } from '@/components/ui';
@@ -22,7 +22,7 @@ const describePercentages = ({ percentages }: Contract, { t, language }: Words) 
   percentages
     .map(({ from, positionPct }) =>
       from
-        ? t('contracts.percentFrom', { percent: positionPct, month: formatMonths({ from, to: from }, language) })
+        ? t('contracts.percentFrom', { percent: positionPct, month: monthsInText({ from, to: from }, language) })
         : `${positionPct}\u00a0%`,
     )
     .join('\n');

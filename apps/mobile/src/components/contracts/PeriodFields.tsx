@@ -1,7 +1,7 @@
 import {
   addMonths,
   contractDateProblems,
-  formatMonths,
+  formatMonth,
   isIsoDate,
   startOfMonth,
   suggestEndDate,
@@ -114,7 +114,7 @@ export function PeriodFields({ form, stored }: Props) {
           label={t('contracts.form.percentageMonth')}
           options={(hasSpan ? laterMonths(startDate, endDate) : []).map((month) => ({
             value: month,
-            label: formatMonths({ from: month, to: month }, language),
+            label: formatMonth(month, language),
           }))}
         />
       )}

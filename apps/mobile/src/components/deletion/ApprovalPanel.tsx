@@ -8,6 +8,7 @@ import { useWords } from '@/i18n';
 import { ApiFailure, describeFailure } from '@/services/api';
 import { approveRequest, useErasurePreview } from '@/services/deletion';
 import { toast } from '@/services/device';
+import { useOffice } from '@/services/offices';
 import { ErasureLists } from './ErasureLists';
 
 export const understood = z.boolean().refine(Boolean, fields.reports('not_confirmed'));
@@ -31,6 +32,7 @@ function ApprovalForm({ request, preview, onDecline }: Props & { preview: Erasur
   });
   const [endsContract, date] = useWatch({ control: form.control, name: ['endsContract', 'date'] });
   const asChosen = useErasurePreview(request.id, approval(endsContract && isIsoDate(date ?? ''), date));
+  const sendsMail = useOffice().data?.sendsMail;
   const { runningContract } = preview;
   return (
     <>
@@ -43,9 +45,10 @@ function ApprovalForm({ request, preview, onDecline }: Props & { preview: Erasur
             message={t('deletion.running.message')}
           />
           <CheckField form={form} name="endsContract" label={t('deletion.running.end')} />
-          {endsContract && <DateField form={form} name="date" label={t('deletion.running.lastDay')} />}
+          {endsContract && <DateField form={form} name="date" label={t('contracts.lastDay')} />}
         </>
       )}
+      {sendsMail === false && <Callout icon="mail" message={t('deletion.approve.noMail')} />}
       <CheckField
         form={form}
         name="understood"

@@ -35,7 +35,7 @@ export function PersonDataPanel({ person }: { person: Pick<Person, 'id' | 'statu
                   <ActionButton
                     variant="outlined"
                     icon="delete"
-                    label={t('deletion.enter')}
+                    label={t('deletion.theirs.enter')}
                     onPress={() => setEntering(true)}
                   />
                 )}

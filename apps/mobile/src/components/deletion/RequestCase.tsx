@@ -60,7 +60,7 @@ export function RequestCase({ request }: { request: DeletionRequest }) {
             variant="text"
             icon="person"
             label={t('deletion.openPerson')}
-            href={personRole === 'apprentice' ? `/apprentices/${personId}` : `/people/${personId}`}
+            href={personRole === 'apprentice' ? `/apprentices/${personId}/details` : `/people/${personId}`}
           />
         </ButtonGroup>
       </Panel>

@@ -7,7 +7,7 @@ import { dayOf } from './RequestState';
 
 type Props = { request: DeletionRequest; title?: string; trailing?: ReactNode };
 
-export function RequestRow({ request, title = request.personName, trailing }: Props) {
+export function RequestRow({ request, title, trailing }: Props) {
   const words = useWords();
   const { t, say } = words;
   const { id, personRole, requestedAt, decidedAt } = request;
@@ -18,7 +18,7 @@ export function RequestRow({ request, title = request.personName, trailing }: Pr
   ];
   return (
     <ListRow
-      title={title}
+      title={title ?? request.personName}
       subtitle={facts.filter(Boolean).join(' · ')}
       pills={[!!decidedAt && statusPill(request, words), deadlinePill(request, words)]}
       href={`/deletion-requests/${id}`}

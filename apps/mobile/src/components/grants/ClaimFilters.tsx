@@ -9,9 +9,9 @@ import {
   type GrantOverview,
 } from '@laeretid/domain';
 import { useState } from 'react';
-import { Columns, Filters, RecordBox, SelectBox } from '@/components/ui';
+import { CompanyFilter } from '@/components/companies/CompanyField';
+import { Columns, Filters, SelectBox } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { searchCompanies, useCompany } from '@/services/companies';
 import { useChoiceOptions } from './choices';
 import { halfYearsWith } from './halfYears';
 
@@ -27,7 +27,6 @@ export function ClaimFilters({ selection, awaiting, onChange }: Props) {
   const { t, language } = useWords();
   const { from, to, county = '', scheme = '', companyId = '' } = selection;
   const { schemes, counties } = useChoiceOptions();
-  const company = useCompany(companyId).data;
   const [wantsOther, setWantsOther] = useState(false);
   const isHalfYear = !wantsOther && halfYearOf(from).from === from && halfYearOf(from).to === to;
 
@@ -90,14 +89,7 @@ export function ClaimFilters({ selection, awaiting, onChange }: Props) {
           value={scheme}
           onChange={(value) => onChange({ scheme: value })}
         />
-        <RecordBox
-          label={t('grants.company')}
-          emptyLabel={t('common.all')}
-          search={searchCompanies}
-          value={companyId}
-          valueName={company?.name}
-          onChange={(value) => onChange({ companyId: value })}
-        />
+        <CompanyFilter value={companyId} onChange={(value) => onChange({ companyId: value })} />
       </Filters>
     </>
   );

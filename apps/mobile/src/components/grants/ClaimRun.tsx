@@ -1,7 +1,7 @@
 import {
   claimSelection,
-  formatMonths,
   grantDateInput,
+  monthsInText,
   todayInOslo,
   type ClaimPreview,
   type ClaimSelection,
@@ -51,7 +51,7 @@ function ConfirmClaim({ selection, preview, onClose }: Reviewed & { onClose: () 
   };
   const contents = {
     periods: t('grants.periodCount', { count: preview.periods }),
-    months: formatMonths(selection, language),
+    months: monthsInText(selection, language),
     amount: kroner(preview.amountNok),
   };
   return (
@@ -101,12 +101,10 @@ export function ClaimRun({ awaiting }: Pick<GrantOverview, 'awaiting'>) {
   const [{ from, to }] = useState(
     () => awaiting.find(({ periods, withoutRate }) => periods > withoutRate) ?? awaiting[0] ?? halfYearsAgo(1),
   );
-  const selection = claimSelection.safeParse({ ...filters, from: filters.from ?? from, to: filters.to ?? to }).data ?? {
-    from,
-    to,
-  };
+  const asked = claimSelection.safeParse({ ...filters, from: filters.from ?? from, to: filters.to ?? to });
+  const selection = asked.data ?? { from, to };
   const preview = useClaimPreview(selection);
-  const only = filters.only && preview.data?.[filters.only] ? filters.only : undefined;
+  const only = filters.only && (preview.data?.[filters.only] ? filters.only : undefined);
   const groups = useClaimReview(selection, only);
   // Held from the press on, so that a refresh behind the dialog cannot change what is claimed.
   const [reviewed, setReviewed] = useState<Reviewed>();

@@ -2,6 +2,7 @@ import { formatDate, type Contract } from '@laeretid/domain';
 import { Callout, PagedRows, Panel, Pile } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useContractGrantTotals, useGrantPeriods } from '@/services/grants';
+import { hasAmounts } from './amounts';
 import { NoRateNote } from './NoRateNote';
 import { PeriodRow } from './PeriodRow';
 import { Totals } from './Totals';
@@ -12,7 +13,7 @@ export function ContractGrants({ contract }: { contract: Contract }) {
   const totals = useContractGrantTotals(contract.id).data;
   return (
     <Pile>
-      {totals && !!periods.data?.length && (
+      {totals && hasAmounts(totals) && (
         <Panel title={t('grants.title')} subtitle={[contract.scheme, contract.county].filter(Boolean).join(' · ')}>
           <Totals totals={totals} />
         </Panel>

@@ -12,7 +12,7 @@ import { ActionButton, Inline, Pill, Touch, Txt } from '@/components/ui';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { reopenPeriod } from '@/services/grants';
-import { measures, palette, space } from '@/theme';
+import { measures, palette, space, textScale } from '@/theme';
 import { kroner, statusTones } from './amounts';
 import { periodDialogs } from './PeriodDialogs';
 import { datesOf, differenceOf, storyOf } from './periodLines';
@@ -64,7 +64,7 @@ type Props = {
 export function PeriodRow({ period, within }: Props) {
   const words = useWords();
   const { say, language } = words;
-  const { isDesktop } = useViewport();
+  const isWide = useViewport().isDesktop && textScale < 1.5;
   const month = formatMonth(period.month, language);
   const name = within === 'office' ? `${period.apprenticeName}, ${month}` : month;
   const [working, story, difference] = [
@@ -74,13 +74,13 @@ export function PeriodRow({ period, within }: Props) {
   ];
 
   return (
-    <View role="group" aria-label={name} style={[styles.row, isDesktop && styles.wide]}>
-      <View style={[styles.facts, isDesktop && styles.fill]}>
+    <View role="group" aria-label={name} style={[styles.row, isWide && styles.wide]}>
+      <View style={[styles.facts, isWide && styles.fill]}>
         <View style={styles.heading}>
           {within === 'office' ? (
             <Touch
               href={`/apprentices/${period.apprenticeId}/grants?contract=${period.contractId}`}
-              style={[styles.fill, styles.link]}
+              style={[styles.name, styles.link]}
             >
               <Txt variant="strong" color={palette.accent}>
                 {period.apprenticeName}
@@ -88,18 +88,20 @@ export function PeriodRow({ period, within }: Props) {
               <Txt variant="supporting">{period.companyName}</Txt>
             </Touch>
           ) : (
-            <Txt variant="strong" style={styles.fill}>
+            <Txt variant="strong" style={styles.name}>
               {month}
             </Txt>
           )}
-          <Txt variant="strong" tone={period.amountNok === null ? 'attention' : undefined} style={styles.amount}>
-            {period.amountNok === null ? say(noRateWords) : kroner(period.amountNok)}
-          </Txt>
-          {within !== 'review' && (
-            <View style={isDesktop && styles.status}>
-              <Pill label={say(grantStatusWords[period.status])} tone={statusTones[period.status]} />
-            </View>
-          )}
+          <Inline>
+            <Txt variant="strong" tone={period.amountNok === null ? 'attention' : undefined} style={styles.amount}>
+              {period.amountNok === null ? say(noRateWords) : kroner(period.amountNok)}
+            </Txt>
+            {within !== 'review' && (
+              <View style={isWide && styles.status}>
+                <Pill label={say(grantStatusWords[period.status])} tone={statusTones[period.status]} />
+              </View>
+            )}
+          </Inline>
         </View>
         <View style={styles.details}>
           <Txt variant="supporting">{datesOf(period)}</Txt>
@@ -117,7 +119,7 @@ export function PeriodRow({ period, within }: Props) {
         )}
       </View>
       {within !== 'review' && (
-        <View style={isDesktop && styles.actions}>
+        <View style={isWide && styles.actions}>
           <PeriodActions period={period} name={name} linksToClaim={within !== 'claim'} />
         </View>
       )}
@@ -130,10 +132,11 @@ const styles = StyleSheet.create({
   wide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.lg },
   facts: { gap: 2 },
   fill: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  name: { flexGrow: 1, flexShrink: 1 },
   link: { minHeight: measures.touch, justifyContent: 'center' },
   amount: { fontVariant: ['tabular-nums'] },
-  status: { width: 96, alignItems: 'flex-end' },
+  status: { width: 96 * textScale, alignItems: 'flex-end' },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  actions: { width: 336 },
+  actions: { width: 280 * textScale },
 });

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { DateField, FormDialog, RecordField, TextField, useSchemaForm } from '@/components/form';
 import { useWords } from '@/i18n';
 import { searchCompanies } from '@/services/companies';
+import { toast } from '@/services/device';
 import { saveShare } from '@/services/grants';
 
 const schema = grantShareInput.extend({ updatedAt: fields.timestamp.optional() });
@@ -18,7 +19,10 @@ export function ShareDialog({ share, onClose }: { share?: GrantShare; onClose: (
       sharePct: share?.sharePct ?? '',
     },
     save: (body) => saveShare(body, share?.id),
-    onSaved: onClose,
+    onSaved: () => {
+      toast.done(t('common.saved'));
+      onClose();
+    },
   });
   const isOverride = !!useWatch({ control: form.control, name: 'companyId' });
   return (
@@ -26,7 +30,7 @@ export function ShareDialog({ share, onClose }: { share?: GrantShare; onClose: (
       <RecordField
         form={form}
         name="companyId"
-        label={t('grants.company')}
+        label={t('companies.one')}
         emptyLabel={t('grants.share.everyone')}
         search={searchCompanies}
         valueName={share?.companyName ?? undefined}

@@ -1,4 +1,4 @@
-import { formatMonths, type SkippedGrants } from '@laeretid/domain';
+import { monthsInText, type SkippedGrants } from '@laeretid/domain';
 import { Callout } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { kroner } from './amounts';
@@ -8,7 +8,7 @@ export function SkippedGrantsNote({ skipped }: { skipped: SkippedGrants }) {
   const { t, language } = useWords();
   const { firstMonth: from, lastMonth: to, periods, withoutRate, amountNok } = skipped;
   if (!from || !to) return <Callout icon="grant" message={t('grants.skipped.none')} />;
-  const months = formatMonths({ from, to }, language);
+  const months = monthsInText({ from, to }, language);
   const lines = [
     t('grants.skipped.some', { count: periods, months, amount: kroner(amountNok) }),
     ...(withoutRate > 0 ? [t('grants.skipped.withoutRate', { count: withoutRate })] : []),

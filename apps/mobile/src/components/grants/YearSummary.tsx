@@ -1,10 +1,10 @@
-import { formatMonth, grantStatuses, monthsAfter, todayInOslo } from '@laeretid/domain';
+import { formatMonth, monthsAfter, todayInOslo } from '@laeretid/domain';
 import { router } from 'expo-router';
 import { ActionButton, Blank, Callout, Inline, Panel, QueryGate } from '@/components/ui';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { useWords } from '@/i18n';
 import { useCompanyTotals, useGrantOverview, useYearSummary } from '@/services/grants';
-import { isZero, kroner, totalOf } from './amounts';
+import { hasAmounts, kroner, totalOf } from './amounts';
 import { NoRateNote } from './NoRateNote';
 import { TotalsTable } from './TotalsTable';
 import { YearChart } from './YearChart';
@@ -20,7 +20,7 @@ function CompanyTotals({ year }: { year: number }) {
         {(rows) => (
           <TotalsTable
             label={title}
-            first={{ title: t('grants.company'), minWidth: 220 }}
+            first={{ title: t('companies.one'), minWidth: 220 }}
             rows={rows.map((totals) => ({ key: totals.id, name: totals.companyName, totals }))}
           />
         )}
@@ -86,7 +86,7 @@ export function YearSummary() {
       <Panel title={title} subtitle={t('grants.year.unit')} aside={stepper}>
         <QueryGate query={summary}>
           {({ months, total }) =>
-            grantStatuses.every((status) => isZero(total[status])) ? (
+            !hasAmounts(total) ? (
               <Blank icon="chart" title={t('grants.year.empty', { year })} />
             ) : (
               <>

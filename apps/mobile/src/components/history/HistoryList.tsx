@@ -1,6 +1,5 @@
 import {
   formatDate,
-  formatNok,
   formatTimestamp,
   historyActions,
   historyFields,
@@ -9,6 +8,7 @@ import {
   type HistoryField,
 } from '@laeretid/domain';
 import { StyleSheet, View } from 'react-native';
+import { kroner } from '@/components/grants/amounts';
 import { PagedRows, Txt } from '@/components/ui';
 import { useWords, type Words } from '@/i18n';
 import { useHistory, type HistorySubject } from '@/services/history';
@@ -20,7 +20,7 @@ function describeValues({ field, from, to }: HistoryChange, { t }: Words): strin
   const show = (value: HistoryChange['to']) => {
     if (value === null) return t('history.noValue');
     if (kind === 'date') return formatDate(String(value));
-    if (kind === 'money') return formatNok(String(value));
+    if (kind === 'money') return kroner(String(value));
     return kind === 'percent' ? `${value}\u00a0%` : String(value);
   };
   return from === null ? show(to) : `${show(from)} → ${show(to)}`;
@@ -39,14 +39,16 @@ function Entry({ entry }: { entry: HistoryEntry }) {
         <Txt variant="strong">{say(historyActions[entry.action])}</Txt>
         <Txt variant="supporting">{`${formatTimestamp(entry.at)} · ${entry.actorName ?? t('history.system')}`}</Txt>
       </View>
-      {lines.map(([label, value]) => (
-        <Txt key={label} selectable variant="supporting">
-          {`${label}: `}
-          <Txt variant="supporting" color={palette.title}>
-            {value}
+      <View style={styles.values}>
+        {lines.map(([label, value]) => (
+          <Txt key={label} selectable variant="supporting" style={styles.value}>
+            {`${label}: `}
+            <Txt variant="supporting" color={palette.title}>
+              {value}
+            </Txt>
           </Txt>
-        </Txt>
-      ))}
+        ))}
+      </View>
     </View>
   );
 }
@@ -65,6 +67,8 @@ export function HistoryList(subject: HistorySubject) {
 
 const styles = StyleSheet.create({
   entry: { paddingVertical: space.md, paddingHorizontal: space.lg, gap: 2 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: 2 },
+  value: { flexShrink: 1 },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,11 +6,6 @@ import { useWords } from '@/i18n';
 import { toast } from '@/services/device';
 import { moveHandoverDate, useHandoverDates } from '@/services/imports';
 
-const labels = {
-  evaluationsHandledUntil: 'imports.evaluations.label',
-  grantsClaimedUntil: 'imports.grants.label',
-} as const;
-
 function MoveDialog({ field, date, contracts, onClose }: HandoverDate & { onClose: () => void }) {
   const { t } = useWords();
   const form = useSchemaForm({
@@ -27,7 +22,7 @@ function MoveDialog({ field, date, contracts, onClose }: HandoverDate & { onClos
       <DateField
         form={form}
         name="to"
-        label={t(labels[field])}
+        label={t(`contracts.${field}`)}
         help={t('imports.later.moveHelp', { count: contracts })}
         optional
       />
@@ -47,7 +42,7 @@ export function AfterwardsPanel() {
       {dates.length > 0 && (
         <RowGroup bare>
           {dates.map((entry) => {
-            const title = `${t(labels[entry.field])} ${formatDate(entry.date)}`;
+            const title = `${t(`contracts.${entry.field}`)} ${formatDate(entry.date)}`;
             const move = t('imports.later.move');
             return (
               <ListRow

@@ -83,7 +83,10 @@ export function ColumnsPanel({ report, chosen, onChoose, disabled }: Props) {
       ) : (
         <Facts
           items={[
-            ...columns.map(({ label, readAs }) => readAs !== null && { label, value: say(importColumnWords[readAs]) }),
+            ...columns.map(
+              ({ label, readAs }) =>
+                readAs !== null && { label, value: say(importColumnWords[readAs]), long: readAs === 'orgNumber' },
+            ),
             ignored.length > 0 && { label: t('imports.columns.ignored'), value: ignored.join(', '), wide: true },
           ]}
         />

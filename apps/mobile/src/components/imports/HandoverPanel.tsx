@@ -33,7 +33,7 @@ export function HandoverPanel({ flow, report }: { flow: ImportFlow; report: Impo
     <Panel title={t('imports.handover.title')} subtitle={t('imports.handover.help')}>
       <DateBox
         {...box('evaluationsHandledUntil')}
-        label={t('imports.evaluations.label')}
+        label={t('contracts.evaluationsHandledUntil')}
         help={t('imports.evaluations.help')}
       />
       {isChecking ? (
@@ -41,7 +41,11 @@ export function HandoverPanel({ flow, report }: { flow: ImportFlow; report: Impo
       ) : (
         <Callout tone={pastDue > 0 ? 'attention' : 'info'} message={evaluationSentences.filter(Boolean).join(' ')} />
       )}
-      <DateBox {...box('grantsClaimedUntil')} label={t('imports.grants.label')} help={t('imports.grants.help')} />
+      <DateBox
+        {...box('grantsClaimedUntil')}
+        label={t('contracts.grantsClaimedUntil')}
+        help={t('imports.grants.help')}
+      />
       {isIsoDate(dates.grantsClaimedUntil) &&
         (isChecking ? checking : <SkippedGrantsNote skipped={report.skippedGrants} />)}
     </Panel>

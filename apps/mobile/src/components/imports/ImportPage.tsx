@@ -1,6 +1,5 @@
 import type { ImportReport } from '@laeretid/domain';
-import { ProgressBar } from '@/components/files';
-import { ActionButton, ButtonGroup, Callout, Facts, PageFrame, Panel, Pile, Spinner, Txt } from '@/components/ui';
+import { ActionButton, ButtonGroup, Callout, Facts, PageFrame, Panel, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { ApiFailure, describeFailure, reportFailure } from '@/services/api';
 import { saveImportTemplate } from '@/services/imports';
@@ -8,6 +7,7 @@ import { AfterwardsPanel } from './AfterwardsPanel';
 import { ColumnsPanel } from './ColumnsPanel';
 import { FindingsPanel } from './FindingsPanel';
 import { HandoverPanel } from './HandoverPanel';
+import { ImportProgress } from './ImportProgress';
 import { useImport, type ImportFlow } from './useImport';
 
 function Counts({ report: { created, unchanged } }: { report: ImportReport }) {
@@ -24,19 +24,6 @@ function Counts({ report: { created, unchanged } }: { report: ImportReport }) {
   );
 }
 
-function Progress({ sent, then }: { sent: number; then: string }) {
-  const { t } = useWords();
-  const label = sent < 1 ? t('imports.sending') : then;
-  return (
-    <Pile gap="sm">
-      <Txt variant="supporting" aria-live="polite">
-        {label}
-      </Txt>
-      {sent < 1 ? <ProgressBar label={label} share={sent} /> : <Spinner />}
-    </Pile>
-  );
-}
-
 function FilePanel({ flow }: { flow: ImportFlow }) {
   const words = useWords();
   const { t } = words;
@@ -45,7 +32,9 @@ function FilePanel({ flow }: { flow: ImportFlow }) {
   return (
     <Panel title={t('imports.file.title')} subtitle={file?.name}>
       {!file && <Txt>{t('imports.file.help')}</Txt>}
-      {flow.isChecking && !report && <Progress sent={flow.sent} then={t('imports.checking')} />}
+      {flow.isChecking && !report && (
+        <ImportProgress sent={flow.sent} work={t('imports.checking')} note={t('imports.checking.note')} />
+      )}
       {failure !== undefined && (
         <Callout
           tone="wrong"
@@ -111,7 +100,13 @@ function Checked({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
           <HandoverPanel flow={flow} report={report} />
           <Panel title={t('imports.confirm.title')} subtitle={t('imports.confirm.help')}>
             <Counts report={report} />
-            {flow.importing && <Progress sent={flow.sent} then={t('imports.saving', { count: created.contracts })} />}
+            {flow.importing && (
+              <ImportProgress
+                sent={flow.sent}
+                work={t('imports.saving', { count: created.contracts })}
+                note={t('imports.saving.note')}
+              />
+            )}
             <ButtonGroup>
               <ActionButton
                 label={t('imports.confirm.action', { count: created.contracts })}
@@ -130,7 +125,7 @@ export function ImportPage() {
   const { t } = useWords();
   const flow = useImport();
   return (
-    <PageFrame title={t('imports.title')} subtitle={t('imports.subtitle')} width="form">
+    <PageFrame title={t('imports.title')} subtitle={t('imports.subtitle')} width="form" back="/apprentices">
       {flow.imported ? (
         <Panel title={t('imports.done.title')}>
           <Counts report={flow.imported} />

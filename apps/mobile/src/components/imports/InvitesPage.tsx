@@ -32,7 +32,7 @@ export function InvitesPage() {
   const sendsMail = useOffice().data?.sendsMail;
   const [ticks, setTicks] = useState(everyone);
   const count = Math.max(0, ticks.all ? total - ticks.ids.length : ticks.ids.length);
-  const selection: InviteeSelection = { ...filter, [ticks.all ? 'except' : 'only']: ticks.ids };
+  const selection: InviteeSelection = ticks.all ? { ...filter, except: ticks.ids } : { ...filter, only: ticks.ids };
 
   const setFilters: typeof setUrlFilters = (changes) => {
     setTicks(everyone);
@@ -89,7 +89,7 @@ export function InvitesPage() {
         onClear={() => setFilters({ role: '', again: '' })}
       >
         <SelectBox
-          label={t('imports.invites.role')}
+          label={t('people.role')}
           emptyLabel={t('common.all')}
           options={(['apprentice', 'company_contact'] as const).map((value) => ({
             value,

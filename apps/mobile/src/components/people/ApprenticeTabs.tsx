@@ -30,7 +30,7 @@ export function ApprenticeTabs() {
           onChange={(id) => void mayLeave(() => router.setParams({ contract: id }))}
           options={contracts.map(({ id, companyName, startDate, status }) => ({
             value: id,
-            label: `${companyName} · ${formatDate(startDate)} · ${say(contractStatusWords[status])}`,
+            label: `${say(contractStatusWords[status])} · ${formatDate(startDate)} · ${companyName}`,
           }))}
         />
       )}

@@ -17,6 +17,12 @@ export function ContactLink({ scheme, text }: { scheme: 'mailto' | 'tel'; text: 
 }
 
 const styles = StyleSheet.create({
-  link: { maxWidth: '100%', minHeight: measures.touch, marginVertical: -space.sm, justifyContent: 'center' },
+  link: {
+    maxWidth: '100%',
+    minHeight: measures.touch,
+    marginVertical: -space.md,
+    paddingVertical: space.md,
+    justifyContent: 'center',
+  },
   text: { fontWeight: '500', textDecorationLine: 'underline' },
 });

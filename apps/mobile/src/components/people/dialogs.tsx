@@ -24,17 +24,21 @@ type InviteProps = Closable & {
   /** What the invited person will be able to see. */
   note: string;
   known: Pick<PersonInput, 'role'> & Partial<Record<'orgId' | 'name' | 'email', string>>;
+  onInvited?: (person: Person) => void;
 };
 
 /** Adds a person, and then shows their invite. */
-export function InviteDialog({ title, note, known, onClose }: InviteProps) {
+export function InviteDialog({ title, note, known, onInvited, onClose }: InviteProps) {
   const { t } = useWords();
   const [invited, setInvited] = useState<Invited>();
   const form = useSchemaForm({
     schema: peopleApi.create.body,
     defaults: { ...blankPerson, ...known },
     save: invitePerson,
-    onSaved: setInvited,
+    onSaved(person) {
+      setInvited(person);
+      onInvited?.(person);
+    },
   });
 
   if (invited) {

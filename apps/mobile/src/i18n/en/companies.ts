@@ -16,8 +16,6 @@ export const companies = {
   'companies.inviteNote': 'A contact sees the apprentices at {company}, and fills in their evaluations.',
   'companies.noContacts.title': 'No contacts yet',
   'companies.noContacts.message': 'Invite one, since only a contact can submit evaluations.',
-  'companies.newContract': 'New contract',
-  'companies.noContracts': 'No contracts yet',
   'companies.delete.title': 'Delete {name}?',
   'companies.delete.message':
     'Its contacts lose access, and this cannot be undone. Ended contracts are kept. A company with active contracts cannot be deleted.',

@@ -47,6 +47,7 @@ export const deletion = {
   'deletion.theirs.subtitle':
     'The download also holds notes that are hidden from the person, since they have a right to see them.',
   'deletion.theirs.erased': "This person's data has been erased.",
+  'deletion.theirs.enter': 'Enter a deletion request',
   'deletion.ask': 'Request deletion of my data',
   'deletion.ask.intro':
     'The office answers within a month. If it approves, you can no longer sign in and nothing can be brought back, so download your data first.',
@@ -75,9 +76,10 @@ export const deletion = {
   'deletion.running.message':
     'Left running, it still earns grants, but takes no new notes or evaluation text and is flagged on Home and in the claim run.',
   'deletion.running.end': 'Cancel the contract for good in the same step',
-  'deletion.running.lastDay': 'Last day',
   'deletion.approve': 'Approve',
   'deletion.approve.understood': 'I understand that the data of {name} is erased for good',
+  'deletion.approve.noMail':
+    'No e-mail goes out, so you must tell the person yourself. Find their contact details first, since approval erases them.',
   'deletion.approve.confirm': 'Approve and erase',
   'deletion.approve.done': 'The data has been erased',
   'deletion.decline': 'Decline',
@@ -96,8 +98,9 @@ export const deletion = {
   'deletion.retention.contracts': 'Contracts past their keep-until date',
   'deletion.retention.contractsHelp':
     'A purge removes the contract with its evaluations, notes, grant periods, files and history.',
-  'deletion.retention.persons': 'People with no running contract for that long',
-  'deletion.retention.personsHelp': 'A purge erases the person as an approved request does.',
+  'deletion.retention.persons': 'People past their keep-until date',
+  'deletion.retention.personsHelp':
+    'They have had no running contract for that long. A purge erases the person as an approved request does.',
   'deletion.retention.expired': 'Kept until {date}',
   'deletion.retention.none': 'Nothing to purge',
   'deletion.purge.all': 'Select all shown',

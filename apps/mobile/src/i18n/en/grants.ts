@@ -14,7 +14,6 @@ export const grants = {
   'grants.schemeHelp': 'Add a scheme by giving it a rate, under Grants.',
   'grants.county': 'County that pays',
   'grants.noCounty': 'Not given',
-  'grants.company': 'Company',
   'grants.month': 'Month',
   'grants.halfYear': 'Half-year',
   'grants.total': 'Total',

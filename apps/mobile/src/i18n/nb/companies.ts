@@ -16,8 +16,6 @@ export const companies: typeof english = {
   'companies.inviteNote': 'En kontaktperson ser lærlingene hos {company} og fyller ut halvårsvurderingene deres.',
   'companies.noContacts.title': 'Ingen kontaktpersoner ennå',
   'companies.noContacts.message': 'Inviter en, for bare kontaktpersoner kan levere halvårsvurderinger.',
-  'companies.newContract': 'Ny lærekontrakt',
-  'companies.noContracts': 'Ingen lærekontrakter ennå',
   'companies.delete.title': 'Slette {name}?',
   'companies.delete.message':
     'Kontaktpersonene mister tilgangen, og dette kan ikke angres. Avsluttede lærekontrakter beholdes. En bedrift med aktive lærekontrakter kan ikke slettes.',

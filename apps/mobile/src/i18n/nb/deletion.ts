@@ -47,6 +47,7 @@ export const deletion: typeof english = {
   'deletion.theirs.subtitle':
     'Nedlastingen har også med notater som er skjult for personen, fordi personen har rett til innsyn.',
   'deletion.theirs.erased': 'Opplysningene om denne personen er slettet.',
+  'deletion.theirs.enter': 'Registrer anmodning om sletting',
   'deletion.ask': 'Be om sletting av dataene mine',
   'deletion.ask.intro':
     'Kontoret svarer innen en måned. Blir anmodningen innvilget, kan du ikke lenger logge inn, og ingenting kan hentes tilbake. Last derfor ned dataene dine først.',
@@ -75,9 +76,10 @@ export const deletion: typeof english = {
   'deletion.running.message':
     'Får den løpe videre, gir den fortsatt tilskudd, men tar ikke imot nye notater eller vurderinger, og den merkes på Hjem og i kravet.',
   'deletion.running.end': 'Hev kontrakten for godt samtidig',
-  'deletion.running.lastDay': 'Siste dag',
   'deletion.approve': 'Innvilg',
   'deletion.approve.understood': 'Jeg forstår at opplysningene om {name} slettes for godt',
+  'deletion.approve.noMail':
+    'Det går ikke ut e-post, så du må gi personen beskjed selv. Finn kontaktopplysningene først, for de slettes når du innvilger.',
   'deletion.approve.confirm': 'Innvilg og slett',
   'deletion.approve.done': 'Opplysningene er slettet',
   'deletion.decline': 'Avslå',
@@ -96,8 +98,9 @@ export const deletion: typeof english = {
   'deletion.retention.contracts': 'Lærekontrakter etter oppbevaringsfristen',
   'deletion.retention.contractsHelp':
     'Lærekontrakten slettes med halvårsvurderinger, notater, tilskuddsperioder, filer og historikk.',
-  'deletion.retention.persons': 'Personer uten løpende lærekontrakt så lenge',
-  'deletion.retention.personsHelp': 'Personen slettes på samme måte som ved en innvilget anmodning.',
+  'deletion.retention.persons': 'Personer etter oppbevaringsfristen',
+  'deletion.retention.personsHelp':
+    'De har ikke hatt løpende lærekontrakt på så lenge. Personen slettes på samme måte som ved en innvilget anmodning.',
   'deletion.retention.expired': 'Frist {date}',
   'deletion.retention.none': 'Ingenting å slette',
   'deletion.purge.all': 'Velg alle som vises',

@@ -14,7 +14,6 @@ export const grants: typeof english = {
   'grants.schemeHelp': 'Legg til en ordning ved å gi den en sats, under Tilskudd.',
   'grants.county': 'Fylke som betaler',
   'grants.noCounty': 'Ikke oppgitt',
-  'grants.company': 'Lærebedrift',
   'grants.month': 'Måned',
   'grants.halfYear': 'Halvår',
   'grants.total': 'Sum',

@@ -15,7 +15,7 @@ export function useContractPreview(
   const parsed = endpoint.body?.safeParse(typed);
   const isValid = parsed?.success ?? true;
   const input = { id, body: parsed?.data };
-  const { data, error, isPlaceholderData } = useQuery({
+  const { data, error, isPlaceholderData, refetch } = useQuery({
     queryKey: [endpoint.path, input, updatedAt],
     queryFn: async ({ signal }) => (await requestEndpoint<ContractPreview>(endpoint, input, { signal })).data,
     enabled: isValid && !paused,
@@ -23,5 +23,5 @@ export function useContractPreview(
     networkMode: 'always',
     gcTime: 0,
   });
-  return { isValid, preview: data, error, isOutdated: isPlaceholderData };
+  return { isValid, preview: data, error, isOutdated: isPlaceholderData, refetch };
 }

@@ -2,6 +2,7 @@ import { contractsApi, peopleApi, type Contract, type EndpointBody, type Endpoin
 import { listSource, readAhead, send, usePagedList, useRead } from '../api';
 
 type PeopleFilter = EndpointInput<typeof peopleApi.list>['query'];
+
 /** Reads nothing without an id. */
 export const usePerson = (id: string | null | undefined) => useRead(peopleApi.get, { id: id ?? '' }, { enabled: !!id });
 

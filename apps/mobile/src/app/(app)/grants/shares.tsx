@@ -23,9 +23,8 @@ export default function SharesScreen() {
     const from = t('grants.fromDate', { date: formatDate(share.validFrom) });
     return (
       <ListRow
-        title={owner}
-        subtitle={from}
-        detail={share.sharePct === null ? t('grants.share.followsOffice') : `${share.sharePct}\u00a0%`}
+        title={share.sharePct === null ? t('grants.share.followsOffice') : `${share.sharePct}\u00a0%`}
+        subtitle={`${from} · ${owner}`}
         trailing={
           <EditButtons
             kind="share"

@@ -31,7 +31,7 @@ export default function PeopleScreen() {
         actions={
           <>
             <ActionButton icon="invite" label={t('people.invite.admin')} onPress={() => setInviting(true)} />
-            <ActionButton variant="outlined" label={t('people.invite.several')} href="/import/invites" />
+            <ActionButton variant="outlined" label={t('imports.invites.title')} href="/import/invites" />
           </>
         }
         list={people}

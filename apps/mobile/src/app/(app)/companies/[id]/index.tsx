@@ -1,14 +1,11 @@
-import { adminOnly, formatOrgNumber, type Organisation } from '@laeretid/domain';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { EditCompanyDialog } from '@/components/companies/CompanyDialog';
-import { CompanyContacts, CompanyContracts } from '@/components/companies/CompanySections';
-import { ContactLink } from '@/components/people/ContactLink';
+import { adminOnly } from '@laeretid/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { CompanyActions } from '@/components/companies/CompanyActions';
+import { CompanyContacts, CompanyContracts, CompanyFacts } from '@/components/companies/CompanySections';
 import { OnlyFor } from '@/components/shell';
-import { ActionButton, confirm, Facts, PageFrame, Panel, QueryGate, readableData } from '@/components/ui';
+import { PageFrame, QueryGate, readableData } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { deleteCompany, useCompany } from '@/services/companies';
-import { toast } from '@/services/device';
+import { useCompany } from '@/services/companies';
 
 export default function CompanyScreen() {
   const { t } = useWords();
@@ -26,19 +23,7 @@ export default function CompanyScreen() {
         <QueryGate query={query}>
           {(loaded) => (
             <>
-              <Panel>
-                <Facts
-                  items={[
-                    { label: t('common.orgNumber'), value: formatOrgNumber(loaded.orgNumber) },
-                    { label: t('companies.contactName'), value: loaded.contactName },
-                    {
-                      label: t('common.email'),
-                      value: loaded.contactEmail && <ContactLink scheme="mailto" text={loaded.contactEmail} />,
-                      long: true,
-                    },
-                  ]}
-                />
-              </Panel>
+              <CompanyFacts company={loaded} />
               <CompanyContacts company={loaded} />
               <CompanyContracts companyId={id} />
             </>
@@ -46,32 +31,5 @@ export default function CompanyScreen() {
         </QueryGate>
       </PageFrame>
     </OnlyFor>
-  );
-}
-
-function CompanyActions({ company }: { company: Organisation }) {
-  const { t } = useWords();
-  const [editing, setEditing] = useState(false);
-  const { id, name } = company;
-
-  const remove = async () => {
-    const agreed = await confirm({
-      title: t('companies.delete.title', { name }),
-      message: t('companies.delete.message'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    await deleteCompany(id);
-    toast.done(t('companies.deleted', { name }));
-    router.replace('/companies');
-  };
-
-  return (
-    <>
-      <ActionButton compact variant="outlined" icon="edit" label={t('common.edit')} onPress={() => setEditing(true)} />
-      <ActionButton variant="text" icon="delete" label={t('common.delete')} onPress={remove} />
-      {editing && <EditCompanyDialog company={company} onClose={() => setEditing(false)} />}
-    </>
   );
 }

@@ -1,13 +1,13 @@
-import { adminOnly } from '@laeretid/domain';
+import { adminOnly, hasEnded } from '@laeretid/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { ContractForm } from '@/components/contracts/ContractForm';
 import { OnlyFor } from '@/components/shell';
-import { PageFrame, QueryGate } from '@/components/ui';
+import { Blank, PageFrame, QueryGate } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useContract } from '@/services/contracts';
 
 export default function EditContractScreen() {
-  const { t } = useWords();
+  const { t, explain } = useWords();
   const { id } = useLocalSearchParams<{ id: string }>();
   const contract = useContract(id);
   return (
@@ -18,7 +18,15 @@ export default function EditContractScreen() {
         subtitle={contract.data?.apprenticeName}
         back={`/contracts/${id}`}
       >
-        <QueryGate query={contract}>{(stored) => <ContractForm stored={stored} />}</QueryGate>
+        <QueryGate query={contract}>
+          {(stored) =>
+            hasEnded(stored.status) ? (
+              <Blank icon="lock" title={explain({ code: 'contract_read_only' })} />
+            ) : (
+              <ContractForm stored={stored} />
+            )
+          }
+        </QueryGate>
       </PageFrame>
     </OnlyFor>
   );

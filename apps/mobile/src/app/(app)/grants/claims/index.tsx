@@ -1,6 +1,6 @@
-import { formatDate, formatMonths } from '@laeretid/domain';
-import { isZero, kroner, signed } from '@/components/grants/amounts';
-import { claimPill, withNarrowing } from '@/components/grants/claimWords';
+import { formatDate, monthsInText } from '@laeretid/domain';
+import { kroner } from '@/components/grants/amounts';
+import { claimPill, differencePill, withNarrowing } from '@/components/grants/claimWords';
 import { GrantsPage } from '@/components/grants/GrantsPage';
 import { ListRow, PagedRows } from '@/components/ui';
 import { useWords } from '@/i18n';
@@ -16,13 +16,10 @@ export default function ClaimsScreen() {
         empty={{ icon: 'grant', title: t('grants.claim.empty'), message: t('grants.claim.emptyMessage') }}
         renderRow={(claim) => (
           <ListRow
-            title={t('grants.claim.row', { number: claim.number, months: formatMonths(claim, language) })}
+            title={t('grants.claim.row', { number: claim.number, months: monthsInText(claim, language) })}
             subtitle={withNarrowing(claim, formatDate(claim.date), t('grants.periodCount', { count: claim.periods }))}
             detail={kroner(claim.amountNok)}
-            pills={[
-              !isZero(claim.differenceNok) && { label: signed(claim.differenceNok), tone: 'wrong' },
-              claimPill(claim, words),
-            ]}
+            pills={[differencePill(claim, words), claimPill(claim, words)]}
             href={`/grants/claims/${claim.id}`}
           />
         )}

@@ -1,6 +1,13 @@
-import { adminOnly, formatMonth, grantStatuses, grantStatusWords, type GrantStatus } from '@laeretid/domain';
+import {
+  adminOnly,
+  formatMonth,
+  grantStatuses,
+  grantStatusWords,
+  yearMonthField,
+  type GrantStatus,
+} from '@laeretid/domain';
 import { PeriodRow } from '@/components/grants/PeriodRow';
-import { OnlyFor } from '@/components/shell';
+import { DeadEnd, OnlyFor } from '@/components/shell';
 import { Filters, PagedRows, PageFrame, SelectBox } from '@/components/ui';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { useWords } from '@/i18n';
@@ -10,6 +17,7 @@ export default function GrantMonthScreen() {
   const { t, say, language } = useWords();
   const [{ month = '', status }, setFilters] = useUrlFilters<{ month: string; status: GrantStatus }>();
   const periods = useGrantPeriods({ month, status });
+  if (!yearMonthField.safeParse(month).success) return <DeadEnd reason="notFound" />;
   return (
     <OnlyFor roles={adminOnly}>
       <PageFrame
