@@ -71,6 +71,19 @@ test('typed text survives a reload, and a conflict is settled field by field', a
     .toMatchObject({ summary: 'Min tekst', goals: 'Mål' });
 });
 
+test('a box with too much text says so, and shrinks again when the text is replaced', async ({ office, openAs }) => {
+  const { contact, contract } = await office.addApprenticeship();
+  const [{ id }] = await office.evaluationsOf(contract);
+  const page = await openAs(contact, `/evaluations/${id}`, { width: 390 });
+  const summary = page.getByRole('textbox', { name: 'Summary' });
+  await summary.fill('Godt halvår. '.repeat(160));
+  await expect(summary).toHaveAttribute('aria-invalid', 'true');
+  await expect(summary).toHaveCSS('height', '320px');
+  await summary.fill('Godt halvår.');
+  await expect(summary).toHaveAttribute('aria-invalid', 'false');
+  await expect(summary).toHaveCSS('height', '104px');
+});
+
 test('the company sees the self-assessment, and the office moves, adds and reopens', async ({ office, openAs }) => {
   const { contact, apprentice, contract } = await office.addApprenticeship();
   const [first] = await office.evaluationsOf(contract);

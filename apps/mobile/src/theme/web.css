@@ -12,6 +12,16 @@ body {
   display: flex;
 }
 
+/* Text in a row may get narrower than its longest word, as it does on a phone. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+
+/* A box of several lines grows with its text, as it does on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* Each control takes the ring's colour from the theme. */
 :where(:focus-visible) {
   outline-style: solid;

@@ -9,17 +9,13 @@ import { ActionButton, Pile, Txt } from '@/components/ui';
 import { inputStyles } from '@/components/ui/inputs/Labelled';
 import { useWords } from '@/i18n';
 import { sendMessage } from '@/services/messages';
-import { lettering, palette, space, textScale } from '@/theme';
+import { lettering, palette, space } from '@/theme';
 import { useAttemptId } from './useAttemptId';
-
-const ONE_LINE = 24 * textScale + 2 * space.md + 2;
-const TALLEST = 140;
 
 /** One line until the text needs more, so that the thread stays in sight above the keyboard. */
 export function Composer({ threadId, onSent }: { threadId: string; onSent: () => void }) {
   const { t } = useWords();
   const [attaching, setAttaching] = useState(false);
-  const [textHeight, setTextHeight] = useState(0);
   const blank = { threadId, body: '', imageUrl: '' };
 
   const form = useSchemaForm({
@@ -70,13 +66,7 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
                 placeholderTextColor={palette.supporting}
                 value={value}
                 onChangeText={onChange}
-                onContentSizeChange={({ nativeEvent }) => setTextHeight(nativeEvent.contentSize.height)}
-                style={[
-                  inputStyles.box,
-                  inputStyles.text,
-                  styles.input,
-                  { height: Math.min(Math.max(value ? textHeight : 0, ONE_LINE), TALLEST) },
-                ]}
+                style={[inputStyles.box, inputStyles.text, styles.input]}
               />
               <ActionButton
                 iconOnly
@@ -95,5 +85,5 @@ export function Composer({ threadId, onSent }: { threadId: string; onSent: () =>
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  input: { flex: 1, minWidth: 0, paddingVertical: space.md, lineHeight: lettering.body.lineHeight },
+  input: { flex: 1, minWidth: 0, maxHeight: 140, paddingVertical: space.md, lineHeight: lettering.body.lineHeight },
 });

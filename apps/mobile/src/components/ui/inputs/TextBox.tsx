@@ -22,7 +22,7 @@ const kinds = {
 } satisfies Record<string, TextInputProps>;
 
 export type TextBoxProps = InputProps<string> &
-  Pick<TextInputProps, 'placeholder' | 'autoComplete' | 'autoFocus' | 'multiline'> & {
+  Pick<TextInputProps, 'placeholder' | 'autoComplete' | 'multiline'> & {
     kind?: keyof typeof kinds;
     /** Counts down near this length. Longer text is kept, so that a paste is never cut. */
     limit?: number;
@@ -35,9 +35,8 @@ export type TextBoxProps = InputProps<string> &
 
 export function TextBox(props: TextBoxProps) {
   const { value, onChange, onBlur, focusRef, disabled, kind = 'text', limit, multiline, onEnter } = props;
-  const { t } = useWords();
+  const { t, explain } = useWords();
   const [revealed, setRevealed] = useState(false);
-  const [grownTo, setGrownTo] = useState(0);
   const secret = kind === 'password' || kind === 'newPassword';
 
   const left = limit && value.length >= (props.countFrom ?? limit * 0.75) ? limit - value.length : undefined;
@@ -45,6 +44,8 @@ export function TextBox(props: TextBoxProps) {
     left === undefined
       ? undefined
       : t(left < 0 ? 'common.charactersOver' : 'common.charactersLeft', { count: Math.abs(left) });
+  const error =
+    props.error ?? (limit && value.length > limit ? explain({ code: 'too_long', params: { max: limit } }) : undefined);
   const end = secret ? (
     <ActionButton
       variant="text"
@@ -58,7 +59,7 @@ export function TextBox(props: TextBoxProps) {
   );
 
   return (
-    <Labelled label={props.label} help={props.help} error={props.error} optional={props.optional} counter={counter}>
+    <Labelled label={props.label} help={props.help} error={error} optional={props.optional} counter={counter}>
       {(described) => (
         <View>
           <TextInput
@@ -70,20 +71,16 @@ export function TextBox(props: TextBoxProps) {
             onChangeText={onChange}
             onBlur={onBlur}
             onSubmitEditing={multiline ? undefined : onEnter}
-            onContentSizeChange={
-              multiline ? ({ nativeEvent }) => setGrownTo(nativeEvent.contentSize.height) : undefined
-            }
             readOnly={disabled}
             multiline={multiline}
-            autoFocus={props.autoFocus}
             secureTextEntry={secret && !revealed}
             placeholder={props.placeholder}
             placeholderTextColor={palette.supporting}
             style={[
-              boxStyle(props),
+              boxStyle({ error, disabled }),
               inputStyles.text,
               !!end && inputStyles.roomForEnd,
-              multiline && [styles.lines, { minHeight: Math.min(Math.max(grownTo, 104), 320) }],
+              multiline && styles.lines,
             ]}
           />
           {end && <View style={inputStyles.end}>{end}</View>}
@@ -94,5 +91,11 @@ export function TextBox(props: TextBoxProps) {
 }
 
 const styles = StyleSheet.create({
-  lines: { paddingVertical: space.md, lineHeight: lettering.body.lineHeight, textAlignVertical: 'top' },
+  lines: {
+    minHeight: 104,
+    maxHeight: 320,
+    paddingVertical: space.md,
+    lineHeight: lettering.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });
