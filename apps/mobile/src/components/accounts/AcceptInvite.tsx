@@ -1,4 +1,4 @@
-import { accountsApi } from '@laeretid/domain';
+import { accountsApi, roleWords } from '@laeretid/domain';
 import { openURL } from 'expo-linking';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
@@ -61,7 +61,8 @@ function AccountForm({ code, name }: { code: string; name: string }) {
   const { t } = useWords();
   const form = useSchemaForm({
     schema: accountsApi.acceptInvite.body,
-    defaults: { code, name, password: '' },
+    // An office made from the command line knows its first administrator only by the role.
+    defaults: { code, name: name === roleWords.admin.en ? '' : name, password: '' },
     save: acceptInvite,
     guarded: false,
   });

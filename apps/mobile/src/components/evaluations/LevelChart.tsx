@@ -21,9 +21,10 @@ function AreaLine({ area, evaluations }: { area: Area; evaluations: Evaluation[]
   const { say } = useWords();
   const [width, setWidth] = useState(0);
   const xOf = (index: number) => ((index + 0.5) * width) / evaluations.length;
-  const points = evaluations.flatMap(({ id, ratings: { [area]: level } }, index) =>
-    level ? [{ id, level, x: xOf(index), y: yOf(level) }] : [],
-  );
+  const points = evaluations.flatMap(({ id, ratings }, index) => {
+    const level = ratings[area];
+    return level ? [{ id, level, x: xOf(index), y: yOf(level) }] : [];
+  });
   const spoken = evaluations.map((one) => `${say(evaluationName(one))}: ${inWords(one.ratings[area], say)}`).join(', ');
   return (
     <View

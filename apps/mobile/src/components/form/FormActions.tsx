@@ -53,9 +53,10 @@ export function FormActions<Values extends FieldValues, Body>({
 export function FormDialog<Values extends FieldValues, Body>({
   title,
   onClose,
+  cancelLabel,
   children,
   ...actions
-}: Props<Values, Body> & { title: string; onClose: () => void }) {
+}: Props<Values, Body> & { title: string; onClose: () => void; cancelLabel?: string }) {
   const { t } = useWords();
   const close = async () => {
     if (actions.form.isDirty && !(await confirmDiscard())) return;
@@ -65,7 +66,7 @@ export function FormDialog<Values extends FieldValues, Body>({
   const buttons = (
     <View style={{ width: '100%' }}>
       <FormActions {...actions}>
-        <ActionButton variant="text" label={t('common.cancel')} onPress={() => void close()} />
+        <ActionButton variant="text" label={cancelLabel ?? t('common.cancel')} onPress={() => void close()} />
       </FormActions>
     </View>
   );

@@ -81,7 +81,8 @@ function ApprenticeRow({ contract }: { contract: HomeContract }) {
   return (
     <ListRow
       title={apprenticeName}
-      subtitle={`${trade}\n${next ? t('home.nextEvaluationOn', { date: formatDate(next.dueDate) }) : t('home.noEvaluation')}`}
+      subtitle={trade}
+      detail={next ? t('home.nextEvaluationOn', { date: formatDate(next.dueDate) }) : t('home.noEvaluation')}
       pills={[urgency ? pills[urgency] : status !== 'active' && contractPill(status, words)]}
       href={`/apprentices/${apprenticeId}`}
       trailing={

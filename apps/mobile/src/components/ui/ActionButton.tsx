@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: measures.touch, paddingHorizontal: space.md },
   square: { minHeight: measures.touch, width: measures.touch, paddingHorizontal: 0 },
-  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
+  label: { flexShrink: 1, textAlign: 'center' },
   disabled: { opacity: 0.45 },
   tinted: { backgroundColor: palette.accentTint },
   dimmed: { filter: 'brightness(0.9)' },

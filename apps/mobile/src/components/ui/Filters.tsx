@@ -1,5 +1,5 @@
 import debounce from 'lodash.debounce';
-import { Children, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Children, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useUnsettledPage } from '@/hooks/useKeptPage';
 import { useViewport } from '@/hooks/useViewport';
@@ -10,10 +10,10 @@ import { Dialog } from './Dialog';
 import { Glyph } from './Glyph';
 import { inputStyles } from './inputs/Labelled';
 
-type SearchProps = { label: string; value: string | undefined; onChange: (text: string) => void; autoFocus?: boolean };
+type SearchProps = { label: string; value: string | undefined; onChange: (text: string) => void; focused?: boolean };
 
 /** Reports the text once typing pauses. */
-export function SearchBox({ label, value = '', onChange, autoFocus }: SearchProps) {
+export function SearchBox({ label, value = '', onChange, focused }: SearchProps) {
   // What is being typed, until it has been reported and come back as `value`.
   const [typed, setTyped] = useState<string>();
   useUnsettledPage(typed !== undefined);
@@ -22,6 +22,11 @@ export function SearchBox({ label, value = '', onChange, autoFocus }: SearchProp
     setSeen(value);
     if (typed === value) setTyped(undefined);
   }
+
+  const input = useRef<TextInput>(null);
+  useEffect(() => {
+    if (focused) input.current?.focus();
+  }, [focused]);
 
   const report = useEffectEvent(onChange);
   useEffect(() => {
@@ -34,13 +39,13 @@ export function SearchBox({ label, value = '', onChange, autoFocus }: SearchProp
   return (
     <View>
       <TextInput
+        ref={input}
         role="searchbox"
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.supporting}
         value={typed ?? value}
         onChangeText={setTyped}
-        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={200}

@@ -13,6 +13,8 @@ export type OverlayProps = {
   title: string;
   /** Called by the close button, Escape and Android's Back. */
   onClose: () => void;
+  /** Called once the focus may move inside. */
+  onShow?: () => void;
   /** Buttons, which stay in sight while the content scrolls. */
   actions?: ReactNode;
   /** Keeps one height while the content changes, as search results do. */
@@ -23,7 +25,7 @@ export type OverlayProps = {
 const CoverContext = createContext<(covered: boolean) => void>(() => {});
 
 /** A sheet on a phone and a centred box elsewhere. On the web, Modal traps and returns the focus. */
-export function Overlay({ title, onClose, actions, tall, children }: OverlayProps) {
+export function Overlay({ title, onClose, onShow, actions, tall, children }: OverlayProps) {
   const { t } = useWords();
   const { isRoomy } = useViewport();
   const insets = useSafeAreaInsets();
@@ -44,6 +46,7 @@ export function Overlay({ title, onClose, actions, tall, children }: OverlayProp
       navigationBarTranslucent
       aria-label={title}
       {...(Platform.OS === 'web' && { 'aria-hidden': covered })}
+      onShow={onShow}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

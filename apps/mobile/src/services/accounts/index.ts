@@ -1,4 +1,4 @@
-import { accountsApi, type EndpointInput, type SignedIn } from '@laeretid/domain';
+import { accountsApi, type EndpointBody, type SignedIn } from '@laeretid/domain';
 import { useEffect } from 'react';
 import { confirm } from '@/components/ui/question';
 import { currentWords, useWords } from '@/i18n';
@@ -7,18 +7,15 @@ import { hasUnsentWork } from '../offline';
 
 export { connectToServer, hostOf, isAddressOf, readServerAddress } from './server';
 
-type BodyOf<
-  Name extends 'login' | 'acceptInvite' | 'setUp' | 'updateMe' | 'forgotPassword' | 'resetPassword' | 'changePassword',
-> = EndpointInput<(typeof accountsApi)[Name]>['body'];
-
 const begin = ({ token, person }: SignedIn) => useSession.setState({ token, person, ended: null });
 
-export const signIn = async (body: BodyOf<'login'>) => begin(await call(accountsApi.login, { body }));
+export const signIn = async (body: EndpointBody<typeof accountsApi.login>) =>
+  begin(await call(accountsApi.login, { body }));
 
-export const acceptInvite = async (body: BodyOf<'acceptInvite'>) =>
+export const acceptInvite = async (body: EndpointBody<typeof accountsApi.acceptInvite>) =>
   begin(await call(accountsApi.acceptInvite, { body: { ...body, language: currentWords().language } }));
 
-export const setUpOffice = async (body: BodyOf<'setUp'>) =>
+export const setUpOffice = async (body: EndpointBody<typeof accountsApi.setUp>) =>
   begin(await call(accountsApi.setUp, { body: { ...body, language: currentWords().language } }));
 
 export const inspectInvite = (code: string) => call(accountsApi.inspectInvite, { body: { code } });
@@ -28,15 +25,17 @@ export const useInvite = (code: string, enabled: boolean) =>
 
 export const useRecovery = () => useRead(accountsApi.recovery);
 
-export const askForResetLink = (body: BodyOf<'forgotPassword'>) => call(accountsApi.forgotPassword, { body });
+export const askForResetLink = (body: EndpointBody<typeof accountsApi.forgotPassword>) =>
+  call(accountsApi.forgotPassword, { body });
 
 export const useResetLink = (code: string, enabled: boolean) =>
   useRead(accountsApi.inspectReset, { body: { code } }, { enabled, staleTime: Infinity });
 
-export const resetPassword = async (body: BodyOf<'resetPassword'>) =>
+export const resetPassword = async (body: EndpointBody<typeof accountsApi.resetPassword>) =>
   begin(await call(accountsApi.resetPassword, { body }));
 
-export const changePassword = (body: BodyOf<'changePassword'>) => call(accountsApi.changePassword, { body });
+export const changePassword = (body: EndpointBody<typeof accountsApi.changePassword>) =>
+  call(accountsApi.changePassword, { body });
 
 /** Signs out on this device also when the server cannot be told. */
 export async function signOut() {
@@ -47,7 +46,7 @@ export async function signOut() {
   endSession('left');
 }
 
-export async function updateProfile(body: BodyOf<'updateMe'>) {
+export async function updateProfile(body: EndpointBody<typeof accountsApi.updateMe>) {
   useSession.setState({ person: await send(accountsApi.updateMe, { body }) });
 }
 

@@ -1,4 +1,4 @@
-import { evaluationsApi, type Contract, type EndpointInput, type EvaluationFilter } from '@laeretid/domain';
+import { evaluationsApi, type Contract, type EndpointBody, type EvaluationFilter } from '@laeretid/domain';
 import { listSource, readAhead, saveFile, send, usePagedList, useRead } from '../api';
 
 export const searchEvaluations = (query: EvaluationFilter) => listSource(evaluationsApi.list, { query });
@@ -15,7 +15,7 @@ export const moveDueDate = (id: string, body: { dueDate: string }) => send(evalu
 export const addExtraEvaluation = (contractId: string, { dueDate }: { dueDate: string }) =>
   send(evaluationsApi.addExtra, { body: { contractId, dueDate } });
 export const removeExtraEvaluation = (id: string) => send(evaluationsApi.removeExtra, { id }, { leaving: true });
-export const saveSelfAssessment = (id: string, body: EndpointInput<typeof evaluationsApi.saveSelfAssessment>['body']) =>
+export const saveSelfAssessment = (id: string, body: EndpointBody<typeof evaluationsApi.saveSelfAssessment>) =>
   send(evaluationsApi.saveSelfAssessment, { id, body });
 export const saveEvaluationPdf = (id: string) => saveFile(evaluationsApi.pdf, { id });
 export const saveApprenticePdf = (id: string) => saveFile(evaluationsApi.apprenticePdf, { id });

@@ -42,10 +42,10 @@ export default function EvaluationsScreen() {
     <ListPage
       title={t('shell.evaluations')}
       list={list}
-      filtered={active > 0 || shown === 'soon' || shown === 'overdue'}
+      filtered={active > 0}
       empty={{
         title: t('evaluations.none'),
-        message: t(isStaff ? 'evaluations.noneMessage' : 'evaluations.noneSubmitted'),
+        message: t(isStaff ? `evaluations.none.${shown}` : 'evaluations.noneSubmitted'),
         icon: 'evaluation',
       }}
       renderRow={(row) => <EvaluationRow evaluation={row} named={isStaff} />}

@@ -54,31 +54,33 @@ export function RecordBox<Item extends Named>({
         onClear={field.optional || emptyLabel ? () => onChange('') : undefined}
       />
       {open && (
-        <Dialog tall title={field.label} onClose={() => setOpen(false)}>
-          <Matches search={search} describe={describe} onPick={pick} />
-        </Dialog>
+        <Matches title={field.label} search={search} describe={describe} onPick={pick} onClose={() => setOpen(false)} />
       )}
     </>
   );
 }
 
-function Matches<Item extends Named>({
-  search,
-  describe,
-  onPick,
-}: Pick<RecordBoxProps<Item>, 'search' | 'describe'> & { onPick: (item: Item) => void }) {
+type MatchesProps<Item extends Named> = Pick<RecordBoxProps<Item>, 'search' | 'describe'> & {
+  title: string;
+  onPick: (item: Item) => void;
+  onClose: () => void;
+};
+
+function Matches<Item extends Named>({ search, describe, onPick, ...dialog }: MatchesProps<Item>) {
   const { t } = useWords();
   const [text, setText] = useState('');
+  // With `autoFocus` the dialog would not know where to give the focus back.
+  const [shown, setShown] = useState(false);
   const list = usePagedList(search(text));
   return (
-    <>
-      <SearchBox autoFocus label={t('common.search')} value={text} onChange={setText} />
+    <Dialog tall {...dialog} onShow={() => setShown(true)}>
+      <SearchBox focused={shown} label={t('common.search')} value={text} onChange={setText} />
       <PagedRows
         bare
         list={list}
         empty={{ icon: 'search', title: t('common.noMatches.title') }}
         renderRow={(item) => <ListRow title={item.name} subtitle={describe?.(item)} onPress={() => onPick(item)} />}
       />
-    </>
+    </Dialog>
   );
 }

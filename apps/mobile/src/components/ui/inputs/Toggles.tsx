@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   },
   reversed: { flexDirection: 'row-reverse' },
   alone: { justifyContent: 'center' },
-  label: { flex: 1, minWidth: 0 },
+  label: { flex: 1 },
   disabled: { opacity: 0.45 },
   track: { width: 52, padding: 3, borderRadius: corners.round, backgroundColor: palette.fieldBorder },
   trackOn: { backgroundColor: palette.accent, alignItems: 'flex-end' },

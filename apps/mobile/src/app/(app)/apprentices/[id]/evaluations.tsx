@@ -7,6 +7,6 @@ export default function EvaluationsTab() {
   const { t } = useWords();
   const { contract, apprenticeId } = useApprenticeship();
   if (!contract?.activatedAt)
-    return <Blank icon="evaluation" title={t('evaluations.none')} message={t('evaluations.noneMessage')} />;
+    return <Blank icon="evaluation" title={t('evaluations.none')} message={t('evaluations.none.all')} />;
   return <ContractEvaluationsView contractId={contract.id} apprenticeId={apprenticeId} />;
 }
