@@ -1,4 +1,5 @@
-import type { Contract } from '@laeretid/domain';
+import type { Role } from '@laeretid/domain';
+import { sql } from 'kysely';
 import type { Db } from '../database';
 import { officeAdminsOnly, type Actor } from './actor';
 
@@ -18,15 +19,17 @@ export const contractVisibility = {
   history: (db: Db, actor: Actor) => db.selectFrom('history').where(officeAdminsOnly('history', actor)),
 };
 
-/** Blanks the fields of a visible contract that are not for this actor. */
-export function contractAsSeenBy(actor: Actor, contract: Contract): Contract {
-  if (actor.role === 'admin') return contract;
+/** The columns of a visible contract, joined to its `apprentice`, that are not for every role. */
+export function guardedContractColumns(role: Role) {
+  const seenBy = (column: string, ...allowed: Role[]) => (allowed.includes(role) ? sql.ref(column) : sql`null`);
   return {
-    ...contract,
-    scheme: null,
-    county: null,
-    grantsClaimedUntil: null,
-    cancelReason: actor.role === 'apprentice' ? contract.cancelReason : null,
-    documentUrl: contract.apprenticeDeleted ? null : contract.documentUrl,
+    scheme: seenBy('contracts.scheme', 'admin'),
+    county: seenBy('contracts.county', 'admin'),
+    grantsClaimedUntil: seenBy('contracts.grantsClaimedUntil', 'admin'),
+    cancelReason: seenBy('contracts.cancelReason', 'admin', 'apprentice'),
+    documentId:
+      role === 'admin'
+        ? sql.ref('contracts.documentId')
+        : sql`case when apprentice.status <> 'deleted' then contracts."documentId" end`,
   };
 }

@@ -13,7 +13,7 @@ import { messageVisibility } from './messages';
 import { peopleVisibility } from './people';
 
 export type { Actor } from './actor';
-export { contractAsSeenBy } from './contracts';
+export { guardedContractColumns } from './contracts';
 export { personAsSeenBy } from './people';
 
 const visibility = {
@@ -42,10 +42,10 @@ export function scopeFor(db: Db, actor: Actor): See {
 }
 
 /** A `precompiled` query for one record, under the same rules. They branch on the role alone, so each role has its SQL. */
-export function precompiledLookUp<Row>(build: (see: See, id: string) => Compilable<Row>) {
+export function precompiledLookUp<Row>(build: (see: See, id: string, role: Role) => Compilable<Row>) {
   const run = precompiled(
     (db, { recordId, ...ids }: Record<'recordId' | 'id' | 'officeId' | 'orgId', string>, role: Role) =>
-      build(scopeFor(db, { ...ids, role } as Actor), recordId),
+      build(scopeFor(db, { ...ids, role } as Actor), recordId, role),
   );
   return async (see: See, recordId: string): Promise<Row | undefined> => {
     const { id, officeId, orgId, role } = see[origin].actor;

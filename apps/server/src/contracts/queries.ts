@@ -1,70 +1,25 @@
-import {
-  fileUrlOf,
-  type Contract,
-  type ContractBreak,
-  type ContractFilter,
-  type DatedPercentage,
-  type Page,
-  type PageQuery,
-  type PersonStatus,
-} from '@laeretid/domain';
-import { contractAsSeenBy, precompiledLookUp } from '../access';
+import type { Contract, ContractFilter, Page, PageQuery } from '@laeretid/domain';
+import { precompiledLookUp } from '../access';
 import { notFound, type Reading } from '../core';
-import { containsText, fetchPage } from '../database';
-import type { ContractRow } from './tables';
+import { containsText, fetchPage, parseJson, type JsonOf } from '../database';
+import { presentedContract } from './present';
 
 export const contractsWithNames = ({ see }: Pick<Reading, 'see'>) =>
   see('contracts')
     .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
-    .innerJoin('organisations as company', 'company.id', 'contracts.companyId')
-    .selectAll('contracts')
-    .select([
-      'apprentice.name as apprenticeName',
-      'apprentice.status as apprenticeStatus',
-      'company.name as companyName',
-    ]);
+    .innerJoin('organisations as company', 'company.id', 'contracts.companyId');
 
-type NamedRow = ContractRow & { apprenticeName: string; apprenticeStatus: PersonStatus; companyName: string };
-
-export function toContract(row: NamedRow): Contract {
-  return {
-    id: row.id,
-    officeId: row.officeId,
-    companyId: row.companyId,
-    companyName: row.companyName,
-    apprenticeId: row.apprenticeId,
-    apprenticeName: row.apprenticeName,
-    apprenticeDeleted: row.apprenticeStatus === 'deleted',
-    trade: row.trade,
-    startDate: row.startDate,
-    endDate: row.endDate,
-    trialEndDate: row.trialEndDate,
-    positionPct: row.positionPct,
-    percentages: JSON.parse(row.percentages) as DatedPercentage[],
-    priorCreditMonths: row.priorCreditMonths,
-    status: row.status,
-    breaks: JSON.parse(row.breaks) as ContractBreak[],
-    lastDay: row.lastDay,
-    cancelReason: row.cancelReason,
-    documentUrl: row.documentId && fileUrlOf(row.documentId),
-    responsibleId: row.responsibleId,
-    scheme: row.scheme,
-    county: row.county,
-    grantsClaimedUntil: row.grantsClaimedUntil,
-    evaluationsHandledUntil: row.evaluationsHandledUntil,
-    tradeTestRegisteredOn: row.tradeTestRegisteredOn,
-    activatedAt: row.activatedAt,
-    updatedAt: row.updatedAt,
-  };
-}
-
-export const presentContract = ({ actor }: Reading, row: NamedRow): Contract =>
-  contractAsSeenBy(actor, toContract(row));
-
-const lookUpContract = precompiledLookUp((see, id) => contractsWithNames({ see }).where('contracts.id', '=', id));
+const lookUpContract = precompiledLookUp((see, id, role) =>
+  contractsWithNames({ see }).select(presentedContract[role]).where('contracts.id', '=', id),
+);
 
 export async function getContract(context: Reading, id: string): Promise<Contract> {
-  return presentContract(context, (await lookUpContract(context.see, id)) ?? notFound());
+  return parseJson(((await lookUpContract(context.see, id)) ?? notFound()).contract);
+}
+
+export async function loadContracts({ actor }: Reading, contracts: ReturnType<typeof contractsWithNames>) {
+  const rows = await contracts.select(presentedContract[actor.role]).execute();
+  return rows.map(({ contract }) => parseJson(contract));
 }
 
 export function filteredContracts(
@@ -81,14 +36,15 @@ export function filteredContracts(
   return contracts;
 }
 
-const contractOrder = {
+export const contractOrder = {
   'contracts.sortKey': 'sortKey',
   'contracts.startDate': 'startDate',
   'contracts.id': 'id',
 } as const;
 
-export function listContracts(context: Reading, query: ContractFilter & PageQuery): Promise<Page<Contract>> {
-  return fetchPage(filteredContracts(context, query), { by: contractOrder }, query, (row) =>
-    presentContract(context, row),
-  );
+export function listContracts(context: Reading, query: ContractFilter & PageQuery): Promise<Page<JsonOf<Contract>>> {
+  const contracts = filteredContracts(context, query)
+    .select(['contracts.sortKey', 'contracts.startDate', 'contracts.id'])
+    .select(presentedContract[context.actor.role]);
+  return fetchPage(contracts, { by: contractOrder }, query, ({ contract }) => contract);
 }

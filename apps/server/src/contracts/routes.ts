@@ -1,5 +1,6 @@
 import { attentionApi, contractPreviewsApi as previews, contractsApi } from '@laeretid/domain';
 import { offThread, reads, rehearses, writes, type Route } from '../core';
+import { encodePage } from '../database';
 import {
   activateContract,
   cancelContract,
@@ -15,7 +16,7 @@ import { getContract, listContracts } from './queries';
 import { contractsSpreadsheet } from './spreadsheet';
 
 export const contractRoutes: Route[] = [
-  reads(contractsApi.list, (context, { query }) => listContracts(context, query)),
+  reads(contractsApi.list, (context, { query }) => listContracts(context, query).then(encodePage)),
   offThread(reads(contractsApi.spreadsheet, (context, { query }) => contractsSpreadsheet(context, query))),
   reads(contractsApi.get, (context, { id }) => getContract(context, id)),
   writes(contractsApi.create, (context, { body }) => createContract(context, body)),

@@ -8,7 +8,10 @@ const title: Phrase = { en: 'Contracts', nb: 'Lærekontrakter' };
 const loadRows = (context: Reading, filter: ContractFilter) =>
   filteredContracts(context, filter)
     .leftJoin('persons as responsible', 'responsible.id', 'contracts.responsibleId')
+    .selectAll('contracts')
     .select([
+      'apprentice.name as apprenticeName',
+      'company.name as companyName',
       'apprentice.birthDate',
       'apprentice.email',
       'apprentice.phone',

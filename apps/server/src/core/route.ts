@@ -1,5 +1,6 @@
 import { hasLostAccess, refuse, type Endpoint, type EndpointReply, type ParsedInput } from '@laeretid/domain';
 import { scopeFor, type Actor } from '../access';
+import type { Encoded } from '../database';
 import { changeOffice, surroundings, type Reading, type Writing } from './context';
 import type { Services } from './services';
 
@@ -14,7 +15,9 @@ export interface FileReply extends NamedBytes {
 
 export type Input<E extends Endpoint> = ParsedInput<E> & (E extends { upload: true } ? { file: NamedBytes } : unknown);
 
-type Reply<E extends Endpoint> = Promise<E['response'] extends 'file' ? FileReply : EndpointReply<E>>;
+type Reply<E extends Endpoint> = Promise<
+  E['response'] extends 'file' ? FileReply : EndpointReply<E> | Encoded<EndpointReply<E>>
+>;
 
 export interface Caller<E extends Endpoint = Endpoint> {
   actor: E['roles'] extends 'anyone' ? null : Actor;

@@ -1,6 +1,7 @@
 import { fields, refuseField, type Page, type PageQuery } from '@laeretid/domain';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
+import { Encoded, type JsonOf } from './json';
 
 export interface Ordering<Row> {
   /** Text columns that are never null and together unique, each with the name under which the query selects it. */
@@ -42,3 +43,6 @@ export async function fetchPage<DB, TB extends keyof DB, Row, Item>(
       : null,
   };
 }
+
+export const encodePage = <Item>({ items, nextCursor }: Page<JsonOf<Item>>): Encoded<Page<Item>> =>
+  new Encoded(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`);

@@ -1,43 +1,23 @@
-import { Kysely, PostgresDialect, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { Kysely, sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Database, Db } from './engine';
+import { Dialect } from './postgres-dialect';
 
 const NAMED_STATEMENTS = 500;
 const MOST_PARAMETERS_WORTH_NAMING = 40;
 
-interface Statement {
-  text: string;
-  name?: string;
-  packed: boolean;
-}
-
-// The driver's cost is by the cell, so PostgreSQL sends each row of a query as one cell of JSON.
-const toStatement = (sql: string): Statement =>
-  sql.startsWith('select ')
-    ? { text: `select to_json(packed) from (${sql}) packed`, packed: true }
-    : { text: sql, packed: false };
-
 // A named statement is parsed once for each connection.
 function withStatementCache(pool: pg.Pool): PostgresPool {
-  const named = new Map<string, Statement>();
-  const statementFor = (sql: string, values: unknown[]) => {
-    const known = named.get(sql);
-    if (known) return known;
-    const statement = toStatement(sql);
-    if (values.length > 0 && values.length <= MOST_PARAMETERS_WORTH_NAMING && named.size < NAMED_STATEMENTS) {
-      statement.name = `s${named.size}`;
-      named.set(sql, statement);
-    }
-    return statement;
+  const names = new Map<string, string>();
+  const nameOf = (sql: string, { length }: unknown[]) => {
+    if (!names.has(sql) && length > 0 && length <= MOST_PARAMETERS_WORTH_NAMING && names.size < NAMED_STATEMENTS)
+      names.set(sql, `s${names.size}`);
+    return names.get(sql);
   };
 
   const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   const wrap = (client: pg.PoolClient) => {
-    const query = async (sql: string, values: unknown[]) => {
-      const { text, name, packed } = statementFor(sql, values);
-      const result = await client.query<{ to_json: unknown }>({ text, name, values });
-      return packed ? { command: 'SELECT', rows: result.rows.map((row) => row.to_json) } : result;
-    };
+    const query = (text: string, values: unknown[]) => client.query({ text, name: nameOf(text, values), values });
     const wrapper = { query, release: (broken?: boolean) => client.release(broken) } as unknown as PostgresPoolClient;
     wrappers.set(client, wrapper);
     return wrapper;
@@ -54,16 +34,15 @@ function connect(url: string, max: number): Db {
   // Counts and sums of øre stay far below 2^53.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  types.setTypeParser(pg.types.builtins.JSON, String);
   // An office's data fits in memory. With the default cost of a disk seek, a page of 50 is joined by reading whole tables.
   const options = '-c random_page_cost=1.1 -c jit=off';
   const pool = new pg.Pool({ connectionString: url, options, max, types, connectionTimeoutMillis: 60_000 });
   // A lost connection fails the query that uses it and is replaced. Unheard, the event would end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
-  return new Kysely({ dialect: new PostgresDialect({ pool: withStatementCache(pool) }) });
+  return new Kysely({ dialect: new Dialect({ pool: withStatementCache(pool) }) });
 }
-
-const PLAINTEXT = `do $$ begin create domain plaintext as text collate "C"; exception when duplicate_object then null; end $$;`;
 
 export function openPostgres(url: string): Database {
   // Two pools, so that writers waiting for an office's lock never hold the connections that reads need.
@@ -79,7 +58,7 @@ export function openPostgres(url: string): Database {
         return work(db);
       }),
     async runScript(db, script) {
-      await sql.raw(PLAINTEXT + script).execute(db);
+      await sql.raw(script.replace(/\bplaintext\b/g, 'text collate "C"')).execute(db);
     },
     async withholdStatistics(columns) {
       for (const [table, names] of Object.entries(columns)) {

@@ -27,6 +27,7 @@ export async function carryOutRequest(context: Writing, id: string, { endContrac
   const person = await getPerson(context, (await getPendingRequest(context, id)).personId);
   await assertNotLastAdministrator(context, person);
   const running = await contractsWithNames(context)
+    .select(['contracts.id', 'company.name as companyName'])
     .where('contracts.apprenticeId', '=', person.id)
     .where(contractRuns)
     .executeTakeFirst();

@@ -1,6 +1,7 @@
 import { fileIdOf, fileUrlOf, refuse, type NoticeKind, type Page, type PageQuery, type Person } from '@laeretid/domain';
 import { listContracts } from '../contracts/queries';
 import type { Reading } from '../core';
+import { parseJson } from '../database';
 import { inBatches } from '../database';
 import { getContractEvaluations } from '../evaluations/overview';
 import { listNotes, listVersions } from '../follow-up/queries';
@@ -70,7 +71,7 @@ export async function gatherData(caller: Reading, own: Reading, person: Person) 
     .select('mutedNotices')
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
-  const contracts = role === 'apprentice' ? await allPages((query) => listContracts(own, query)) : [];
+  const contracts = role === 'apprentice' ? (await allPages((query) => listContracts(own, query))).map(parseJson) : [];
   return {
     exportedAt: caller.now,
     person,

@@ -22,7 +22,7 @@ export async function listStandings(
   const { followUpIntervalDays } = await see('offices').select('followUpIntervalDays').executeTakeFirstOrThrow();
   const limit = flaggedBefore(today, followUpIntervalDays);
 
-  const matching = filteredContracts(context, { q, mine }).clearSelect().select('contracts.id');
+  const matching = filteredContracts(context, { q, mine }).select('contracts.id');
   let silences = see('silences')(
     today,
     (all) => (q || mine ? all.where('contracts.id', 'in', matching) : all),
@@ -34,7 +34,11 @@ export async function listStandings(
 
   const ids = page.items.map(({ id }) => id);
   const contracts = await inBatches(ids, (batch) =>
-    filteredContracts(context, {}).where('contracts.id', 'in', batch).execute(),
+    filteredContracts(context, {})
+      .select(['contracts.id', 'contracts.status', 'apprenticeId', 'companyId', 'contracts.trade'])
+      .select(['apprentice.name as apprenticeName', 'company.name as companyName'])
+      .where('contracts.id', 'in', batch)
+      .execute(),
   );
   const steps = await inBatches(ids, (batch) =>
     notesWithOpenStep(context).where('notes.contractId', 'in', batch).orderBy('notes.stepDate').execute(),

@@ -1,6 +1,6 @@
 import { isSubmitted, runningStatuses, type HomeContract } from '@laeretid/domain';
 import { contractRuns } from '../contracts/conditions';
-import { contractsWithNames, presentContract } from '../contracts/queries';
+import { contractsWithNames, loadContracts } from '../contracts/queries';
 import type { Reading } from '../core';
 import { groupBy } from '../database';
 
@@ -8,10 +8,13 @@ import { groupBy } from '../database';
 export async function ownContracts(context: Reading): Promise<HomeContract[]> {
   const { see, actor } = context;
   const contracts = contractsWithNames(context);
-  const [rows, dueDates, open] = await Promise.all([
-    actor.role === 'apprentice'
-      ? contracts.orderBy('contracts.startDate', 'desc').execute()
-      : contracts.where(contractRuns).orderBy('contracts.sortKey').execute(),
+  const [own, dueDates, open] = await Promise.all([
+    loadContracts(
+      context,
+      actor.role === 'apprentice'
+        ? contracts.orderBy('contracts.startDate', 'desc')
+        : contracts.where(contractRuns).orderBy('contracts.sortKey'),
+    ),
     see('next_due_dates').selectAll().execute(),
     see('evaluations')
       .select(['id', 'contractId', 'periodNo', 'dueDate', 'status'])
@@ -22,12 +25,12 @@ export async function ownContracts(context: Reading): Promise<HomeContract[]> {
   const nextDueDates = new Map(dueDates.map(({ contractId, dueDate }) => [contractId, dueDate]));
   const openByContract = groupBy(open, ({ contractId }) => contractId);
 
-  return rows.map((row) => {
-    const evaluations = openByContract.get(row.id) ?? [];
-    const dueDate = runningStatuses.includes(row.status) && nextDueDates.get(row.id);
+  return own.map((contract) => {
+    const evaluations = openByContract.get(contract.id) ?? [];
+    const dueDate = runningStatuses.includes(contract.status) && nextDueDates.get(contract.id);
     const next = evaluations.find(({ status }) => !isSubmitted(status));
     return {
-      ...presentContract(context, row),
+      ...contract,
       nextEvaluation: dueDate ? { dueDate, id: next?.id ?? null, status: next?.status ?? null } : null,
       awaitingAcknowledgement: evaluations
         .filter(({ status }) => status === 'submitted')

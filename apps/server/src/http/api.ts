@@ -5,6 +5,7 @@ import type { Actor } from '../access';
 import { actorOfToken } from '../accounts/sign-ins';
 import type { FileReply, Services } from '../core';
 import type { Workers } from '../core/workers';
+import { Encoded } from '../database';
 import { routes } from '../routes';
 import { readInput } from './input';
 
@@ -22,6 +23,12 @@ function sendFile(reply: FastifyReply, { name, contentType, bytes }: FileReply):
     .type(contentType)
     .header('content-disposition', contentDisposition(name))
     .send(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+}
+
+// As bytes, or Node would encode the text once to measure it and once more to send it.
+function sendJson(reply: FastifyReply, result: unknown): FastifyReply {
+  const json = result instanceof Encoded ? result.json : JSON.stringify(result);
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
 }
 
 /** Gives each route the same steps: sign-in, role, rate limit, validation, handler. */
@@ -67,7 +74,7 @@ export function mountApi(app: FastifyInstance, services: Services, workers?: Wor
         const result = await (route.offThread && workers
           ? workers.run(route, caller, input)
           : route.run(services, caller, input));
-        return endpoint.response === 'file' ? sendFile(reply, result as FileReply) : result;
+        return endpoint.response === 'file' ? sendFile(reply, result as FileReply) : sendJson(reply, result);
       },
     });
   }

@@ -1,6 +1,6 @@
 import { edited, handoverFields, refuseField, type HandoverDate, type HandoverMove } from '@laeretid/domain';
 import { contractRuns } from '../contracts/conditions';
-import { contractsWithNames, toContract } from '../contracts/queries';
+import { contractsWithNames, loadContracts } from '../contracts/queries';
 import { saveContract } from '../contracts/store';
 import type { Reading, Writing } from '../core';
 
@@ -22,10 +22,13 @@ export async function listHandoverDates({ see }: Reading): Promise<HandoverDate[
 /** The same edit as the contract form's, on each contract. */
 export async function moveHandoverDate(context: Writing, { field, from, to = null }: HandoverMove): Promise<number> {
   if (to !== null && to >= from) refuseField('to', 'only_earlier');
-  const rows = await contractsWithNames(context).where(contractRuns).where(`contracts.${field}`, '=', from).execute();
-  for (const before of rows.map(toContract)) {
+  const contracts = await loadContracts(
+    context,
+    contractsWithNames(context).where(contractRuns).where(`contracts.${field}`, '=', from),
+  );
+  for (const before of contracts) {
     const after = edited(before, { updatedAt: before.updatedAt, [field]: to });
     await saveContract(context, before, after, { action: 'contract_edited' });
   }
-  return rows.length;
+  return contracts.length;
 }

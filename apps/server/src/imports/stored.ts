@@ -1,8 +1,9 @@
 import type { ImportRow, StoredOffice } from '@laeretid/domain';
 import { visibleCompanies } from '../companies/queries';
-import { contractsWithNames, toContract } from '../contracts/queries';
+import { presentedContract } from '../contracts/present';
+import { contractsWithNames } from '../contracts/queries';
 import type { Writing } from '../core';
-import { inBatches } from '../database';
+import { inBatches, parseJson } from '../database';
 import { loadGrantRates } from '../grants/sync';
 import { getOffice } from '../offices/settings';
 
@@ -19,12 +20,12 @@ export async function loadStoredOffice(context: Writing, rows: readonly ImportRo
     .$narrowType<{ email: string }>()
     .execute();
   const contractRows = await contractsWithNames(context)
-    .select(['apprentice.email', 'company.orgNumber'])
+    .select([presentedContract[context.actor.role], 'apprentice.email', 'company.orgNumber'])
     .where('apprentice.email', 'is not', null)
     .orderBy('contracts.id')
     .$narrowType<{ email: string }>()
     .execute();
-  const contracts = contractRows.map((row) => ({ ...toContract(row), email: row.email, orgNumber: row.orgNumber }));
+  const contracts = contractRows.map(({ contract, ...keys }) => ({ ...parseJson(contract), ...keys }));
 
   // An address is unique across offices. Only that it is taken is learnt, as when a person is added by hand.
   const own = new Set(apprentices.map(({ email }) => email));
