@@ -5,9 +5,13 @@ import { finishErasures } from './deletion/finish';
 import { watchDueDates } from './evaluations/daily';
 import { clearStrayBytes, clearUnattachedFiles } from './files/daily';
 import { remindOfNextSteps } from './follow-up/daily';
+import { refreshLastContacts } from './follow-up/last-contact';
+import { recountAwaitingClaim } from './grants/tallies';
 
 const steps: ((change: Change) => Promise<void>)[] = [
   watchDueDates,
+  recountAwaitingClaim,
+  refreshLastContacts,
   remindOfNextSteps,
   remindOfDeletionDeadlines,
   clearUnattachedFiles,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { contractRuns } from '../contracts/conditions';
-import { isAnyOf, type Db } from '../database';
+import type { Db } from '../database';
+import { lastContactAmong } from '../follow-up/last-contact';
 import { officeAdminsOnly, type Actor } from './actor';
 import { visibleContractIds, visibleContracts } from './contracts';
 
@@ -22,16 +23,14 @@ export function visibleNotes(db: Db, actor: Actor) {
 
 /** Each running contract's last contact, counting only the notes that the actor sees, up to the given day. */
 function silences(db: Db, actor: Actor, today: string) {
-  const contacts = visibleNotes(db, actor)
-    .where('notes.withdrawnAt', 'is', null)
-    .where(isAnyOf('notes.authorRole', ['admin', 'company_contact']))
-    .select(['notes.contractId', sql<string | null>`max(case when date <= ${today} then date end)`.as('lastContact')])
-    .groupBy('notes.contractId');
-  const since = sql<string>`coalesce(contacts."lastContact", contracts."startDate")`;
+  const lastContact =
+    actor.role === 'admin'
+      ? sql<string | null>`contracts."lastContact"`
+      : sql<string | null>`${lastContactAmong(visibleNotes(db, actor), today)}`;
+  const since = sql<string>`coalesce(${lastContact}, contracts."startDate")`;
   return visibleContracts(db, actor)
-    .leftJoin(contacts.as('contacts'), 'contacts.contractId', 'contracts.id')
     .where(contractRuns)
-    .select(['contracts.id', 'contracts.companyId', 'contacts.lastContact', since.as('since')]);
+    .select(['contracts.id', 'contracts.companyId', lastContact.as('lastContact'), since.as('since')]);
 }
 
 export const followUpVisibility = {

@@ -9,4 +9,5 @@ export const grantVisibility = {
     db.selectFrom('grantRejections as grantPeriods').where(officeAdminsOnly('grantPeriods', actor)),
   grantClaims: (db: Db, actor: Actor) => db.selectFrom('grantClaims').where(officeAdminsOnly('grantClaims', actor)),
   grantShares: (db: Db, actor: Actor) => db.selectFrom('grantShares').where(officeAdminsOnly('grantShares', actor)),
+  grantTallies: (db: Db, actor: Actor) => db.selectFrom('grantTallies').where(officeAdminsOnly('grantTallies', actor)),
 };

@@ -20,7 +20,7 @@ function toRow({
   companyName: _company,
   documentUrl,
   ...contract
-}: Contract): ContractRow {
+}: Contract): Omit<ContractRow, 'lastContact'> {
   return {
     ...contract,
     breaks: JSON.stringify(contract.breaks),

@@ -9,6 +9,8 @@ export interface ContractRow extends Omit<Contract, Joined | 'breaks' | 'percent
   documentId: string | null;
   /** The apprentice's, copied here so that one index gives the list its order. */
   sortKey: string;
+  /** Kept by `refreshLastContacts`. */
+  lastContact: string | null;
 }
 
 export interface ContractTables {
@@ -41,6 +43,7 @@ export const contractMigrations: Migrations = {
       "grantsClaimedUntil" plaintext,
       "evaluationsHandledUntil" plaintext,
       "tradeTestRegisteredOn" plaintext,
+      "lastContact" plaintext,
       "activatedAt" plaintext,
       "updatedAt" plaintext not null
     );
@@ -54,6 +57,9 @@ export const contractMigrations: Migrations = {
     create index contracts_by_end on contracts ("officeId", "endDate", id, status) where status in ('active', 'suspended');
     create index contracts_by_trial_end on contracts ("officeId", "trialEndDate", id, "startDate", status)
       where status in ('active', 'suspended');
+    create index contracts_by_silence on contracts ("officeId", coalesce("lastContact", "startDate"), "companyId", id)
+      where status in ('active', 'suspended');
+    create index contracts_by_last_day on contracts ("officeId", "lastDay", id) where "lastDay" is not null;
     create index persons_deleted on persons ("officeId", id) where status in ('deleted');
   `,
 };

@@ -10,6 +10,8 @@ import {
 } from '@laeretid/domain';
 import { sql } from 'kysely';
 import type { Change } from '../core';
+import { refreshLastContacts } from '../follow-up/last-contact';
+import { recountGrants } from '../grants/tallies';
 import { recordHistory } from '../history/record';
 import { equals, placesOf, rowsWithin, type Condition, type Reach } from './reach';
 import { addChores, blankColumns, mentionColumns, removeFiles, removeRows, replaceMentions } from './rows';
@@ -121,6 +123,7 @@ export async function erasePerson(change: Change, person: Erasable, tally: Tally
   const others = await loadOthers(change, person);
   tally.hasNamesake ||= others.namesakes.length > 0;
   await eraseOwnData(change, person, tally);
+  await refreshLastContacts(change, { apprenticeId: person.id });
   await eraseAsCompanyContact(change, person, others, tally);
   await replaceInOthersText(change, person, others, tally);
 
@@ -160,6 +163,7 @@ export async function purgeContracts(change: Change, ids: readonly string[], tal
     const count = await removeRows(change, table, rows);
     if (purgedAs[table]) tally.add('erased', purgedAs[table], count);
   }
+  await recountGrants(change);
   await addChores(change, 'contract', ids);
   await tellDevices(change);
 }

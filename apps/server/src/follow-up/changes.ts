@@ -22,6 +22,7 @@ import { recordHistory } from '../history/record';
 import { notify } from '../notices/notify';
 import { loadRecipients } from '../notices/recipients';
 import { remindOfNextSteps } from './daily';
+import { refreshLastContacts } from './last-contact';
 import { getNote, getNoteRow, peopleOnContract, toNote, type NamedNoteRow } from './queries';
 import type { NoteContentRow, NoteRow } from './tables';
 
@@ -94,6 +95,7 @@ export async function createNote(context: Writing, { id = newId(), contractId, .
       updatedAt: now,
     })
     .execute();
+  await refreshLastContacts(context, { id: contractId });
 
   if (input.nextStep) await remindOfNextSteps(context, id);
   if (actor.role === 'apprentice') {
@@ -149,6 +151,7 @@ async function replaceContent(
     })
     .where('id', '=', id)
     .execute();
+  await refreshLastContacts(context, { id: contractId });
   await recordHistory(context, [{ action, contractId, recordId: id }]);
 
   if (isNewStep) {

@@ -13,6 +13,9 @@ import { fetchPage, groupBy, inBatches } from '../database';
 import { notesWithOpenStep } from './next-steps';
 import { toNote } from './queries';
 
+const BY_SILENCE = { companySince: 'companySince', companyId: 'companyId', id: 'id' } as const;
+const BY_COMPANY = { companySince: 'companySince', companyId: 'companyId', since: 'since', id: 'id' } as const;
+
 export async function listStandings(
   context: Reading,
   query: StandingFilter & PageQuery,
@@ -29,7 +32,7 @@ export async function listStandings(
     byCompany,
   ).selectAll();
   if (flagged) silences = silences.where(sql.ref('since'), '<', limit);
-  const by = { companySince: 'companySince', companyId: 'companyId', since: 'since', id: 'id' } as const;
+  const by = byCompany ? BY_COMPANY : BY_SILENCE;
   const page = await fetchPage(silences, { by }, query, (silence) => silence);
 
   const ids = page.items.map(({ id }) => id);

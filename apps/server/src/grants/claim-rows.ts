@@ -1,9 +1,11 @@
 import { oreToNok, sumOf, type ClaimGroup, type Page, type PageQuery } from '@laeretid/domain';
 import { sql, type SqlBool } from 'kysely';
+import { contractOrder, filteredContracts } from '../contracts/queries';
 import type { Reading } from '../core';
-import { containsText, fetchPage, groupBy } from '../database';
+import { fetchPage, groupBy } from '../database';
+import type { StatusSum } from './conditions';
 import { toPeriod, withNames, type NamedPeriodRow, type periodsOf } from './present';
-import { amountIn, type StatusSum } from './summary';
+import { amountIn } from './summary';
 
 export type Periods = ReturnType<typeof periodsOf>;
 
@@ -66,17 +68,14 @@ export async function pageOfGroups(
   query: PageQuery,
 ): Promise<Page<ClaimGroup>> {
   const own = sql<SqlBool>`"contractId" = contracts.id`;
-  let contracts = context
-    .see('contracts')
-    .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
-    .innerJoin('organisations as company', 'company.id', 'contracts.companyId')
+  // Given `exists`, PostgreSQL would first read every row of the claim.
+  const firstRows = sources.map((rows) => rows.select('month').where(own).where(having).limit(sql.lit(1)));
+  let contracts = filteredContracts(context, { q })
     .select(['contracts.id', 'contracts.sortKey', 'contracts.startDate'])
-    .where((eb) => eb.or(sources.map((rows) => eb.exists(rows.select('grantPeriods.id').where(own).where(having)))));
-  if (q) contracts = contracts.where(containsText(['apprentice.searchKey', 'company.searchKey'], q));
+    .where((eb) => eb.or(firstRows.map((row) => eb(row, 'is not', null))));
   if (deletedApprentices) contracts = contracts.where('apprentice.status', '=', 'deleted');
 
-  const by = { 'contracts.sortKey': 'sortKey', 'contracts.startDate': 'startDate', 'contracts.id': 'id' } as const;
-  const { items: ids, nextCursor } = await fetchPage(contracts, { by }, query, ({ id }) => id);
+  const { items: ids, nextCursor } = await fetchPage(contracts, { by: contractOrder }, query, ({ id }) => id);
   const items = ids.length > 0 ? await loadGroups(sources.map((rows) => rows.where('contractId', 'in', ids))) : [];
   return { items, nextCursor };
 }

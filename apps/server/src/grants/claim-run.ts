@@ -17,6 +17,7 @@ import { newId, notFound, type Reading, type Writing } from '../core';
 import { pageOfGroups } from './claim-rows';
 import { getClaim, recordClaimStep } from './claims';
 import { periodsOf } from './present';
+import { recountAwaitingClaim, recountClaim } from './tallies';
 
 /** The expected periods that a selection covers, with or without a rate. */
 function isSelected({ see, actor }: Reading, { from, to, county, scheme, companyId }: ClaimSelection) {
@@ -101,7 +102,7 @@ export async function createClaim(context: Writing, input: ClaimInput): Promise<
   };
   await db
     .insertInto('grantClaims')
-    .values({ ...claim, fromMonth: from, toMonth: to, county, scheme, companyId })
+    .values({ ...claim, fromMonth: from, toMonth: to, county, scheme, companyId, sums: '[]' })
     .execute();
   await db
     .updateTable('grantPeriods')
@@ -109,6 +110,8 @@ export async function createClaim(context: Writing, input: ClaimInput): Promise<
     .where(isSelected(context, input))
     .where('amountOre', 'is not', null)
     .execute();
+  await recountClaim(context, claim.id);
+  await recountAwaitingClaim(context);
   await recordClaimStep(context, claim, 'grant_claimed', date);
   return getClaim(context, claim.id);
 }

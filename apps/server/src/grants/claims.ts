@@ -13,12 +13,13 @@ import {
 } from '@laeretid/domain';
 import { sql, type SqlBool } from 'kysely';
 import { notFound, type Reading, type Writing } from '../core';
-import { fetchPage, groupBy } from '../database';
+import { fetchPage } from '../database';
 import { recordHistory } from '../history/record';
 import { pageOfGroups, reconcile, rowsOfClaim } from './claim-rows';
 import { periodsOf } from './present';
-import { statusSums } from './summary';
+import type { StatusSum } from './conditions';
 import type { GrantClaimRow } from './tables';
+import { recountClaim } from './tallies';
 
 const claimsOf = ({ see }: Reading) =>
   see('grantClaims')
@@ -26,53 +27,29 @@ const claimsOf = ({ see }: Reading) =>
     .selectAll('grantClaims')
     .select('company.name as companyName');
 
-async function withSums(
-  { see }: Reading,
-  claims: (GrantClaimRow & { companyName: string | null })[],
-): Promise<GrantClaim[]> {
-  if (claims.length === 0) return [];
-  const ids = claims.map(({ id }) => id);
-  const sums = await Promise.all(
-    [see('grantPeriods'), see('grantRejections')].map((rows) =>
-      rows
-        .where('claimId', 'in', ids)
-        .select(['claimId', ...statusSums])
-        .groupBy(['claimId', 'status'])
-        .execute(),
-    ),
-  );
-  const byClaim = groupBy(sums.flat(), ({ claimId }) => claimId);
-  return claims.map(({ id, number, date, fromMonth, toMonth, county, scheme, companyName }) => {
-    const own = byClaim.get(id) ?? [];
-    return {
-      ...{ id, number, date, from: fromMonth, to: toMonth, county, scheme, companyName },
-      periods: sumOf(own, ({ periods }) => periods),
-      outstandingPeriods: sumOf(own, ({ status, periods }) => (status === 'claimed' ? periods : 0)),
-      ...reconcile(own),
-    };
-  });
+function toClaim(row: GrantClaimRow & { companyName: string | null }): GrantClaim {
+  const { id, number, date, fromMonth, toMonth, county, scheme, companyName } = row;
+  const sums = JSON.parse(row.sums) as StatusSum[];
+  return {
+    ...{ id, number, date, from: fromMonth, to: toMonth, county, scheme, companyName },
+    periods: sumOf(sums, ({ periods }) => periods),
+    outstandingPeriods: sumOf(sums, ({ status, periods }) => (status === 'claimed' ? periods : 0)),
+    ...reconcile(sums),
+  };
 }
 
-export async function listClaims(context: Reading, query: PageQuery): Promise<Page<GrantClaim>> {
-  const ordering = { by: { 'grantClaims.id': 'id' }, direction: 'desc' } as const;
-  const { items, nextCursor } = await fetchPage(claimsOf(context), ordering, query, (claim) => claim);
-  return { items: await withSums(context, items), nextCursor };
-}
+export const listClaims = (context: Reading, query: PageQuery): Promise<Page<GrantClaim>> =>
+  fetchPage(claimsOf(context), { by: { 'grantClaims.id': 'id' }, direction: 'desc' }, query, toClaim);
 
-export const findClaim = (context: Reading, id: string) =>
-  claimsOf(context).where('grantClaims.id', '=', id).executeTakeFirstOrThrow(notFound);
-
-export async function getClaim(context: Reading, id: string): Promise<GrantClaim> {
-  const [claim] = await withSums(context, [await findClaim(context, id)]);
-  return claim ?? notFound();
-}
+export const getClaim = async (context: Reading, id: string): Promise<GrantClaim> =>
+  toClaim(await claimsOf(context).where('grantClaims.id', '=', id).executeTakeFirstOrThrow(notFound));
 
 export async function listClaimRows(
   context: Reading,
   id: string,
   { q, differing, ...query }: PageQuery & { q?: string; differing?: boolean },
 ): Promise<Page<ClaimGroup>> {
-  await findClaim(context, id);
+  await getClaim(context, id);
   const having = differing
     ? sql<SqlBool>`("grantPeriods".status = 'rejected' or "receivedOre" <> "amountOre")`
     : undefined;
@@ -113,7 +90,7 @@ export async function recordClaimStep(
 }
 
 export async function payClaim(context: Writing, id: string, { date }: Dated): Promise<GrantClaim> {
-  const claim = await findClaim(context, id);
+  const claim = await getClaim(context, id);
   const paidAt = grantActionDay(date, context.today);
   if ((await recordClaimStep(context, claim, 'grant_paid', paidAt)) === 0) refuse('claim_is_answered');
   await context.db
@@ -122,5 +99,6 @@ export async function payClaim(context: Writing, id: string, { date }: Dated): P
     .where('claimId', '=', id)
     .where('status', '=', 'claimed')
     .execute();
+  await recountClaim(context, id);
   return getClaim(context, id);
 }

@@ -17,10 +17,11 @@ import {
 import { newId, notFound, type Reading, type Writing } from '../core';
 import { fetchPage } from '../database';
 import { recordHistory } from '../history/record';
-import { isUnsettled } from './counts';
+import { isUnsettled } from './conditions';
 import { nokOrNull, periodsOf, toPeriod, withNames, type NamedPeriodRow } from './present';
 import { syncGrantPeriods } from './sync';
 import type { GrantPeriodRow } from './tables';
+import { recountAwaitingClaim, recountClaim } from './tallies';
 
 export function listPeriods(context: Reading, query: GrantPeriodFilter & PageQuery): Promise<Page<GrantPeriod>> {
   const { contractId, status, month, toSettle } = query;
@@ -60,6 +61,8 @@ async function changePeriod(
   { action, facts, reason }: { action: HistoryAction; facts?: HistoryValues; reason?: string },
 ): Promise<GrantPeriod> {
   await context.db.updateTable('grantPeriods').set(columns).where('id', '=', period.id).execute();
+  if (period.claimId) await recountClaim(context, period.claimId);
+  if (period.status === 'expected') await recountAwaitingClaim(context);
   const stated = { grantFrom: period.periodStart, grantTo: period.periodEnd, grantAmount: nokOrNull(period.amountOre) };
   const changes = changesBetween({}, { ...stated, ...facts });
   await recordHistory(context, [{ action, contractId: period.contractId, recordId: period.id, changes, reason }]);

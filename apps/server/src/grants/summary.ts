@@ -15,25 +15,8 @@ import {
 import { sql } from 'kysely';
 import { notFound, type Reading } from '../core';
 import { countRows, fetchPage, groupBy } from '../database';
-import { awaitingClaim, isUnsettled } from './counts';
+import { isAwaitingClaim, isUnsettled, statusSums, type StatusSum } from './conditions';
 import { periodsOf } from './present';
-
-/** For a query that is grouped by status. */
-export const statusSums = [
-  'grantPeriods.status',
-  sql<number>`count(*)`.as('periods'),
-  sql<number>`count("amountOre")`.as('priced'),
-  sql<number | null>`sum("amountOre")`.as('amountOre'),
-  sql<number | null>`sum("receivedOre")`.as('receivedOre'),
-] as const;
-
-export interface StatusSum {
-  status: GrantStatus;
-  periods: number;
-  priced: number;
-  amountOre: number | null;
-  receivedOre: number | null;
-}
 
 export const amountIn = (sums: readonly Pick<StatusSum, 'status' | 'amountOre'>[], status: GrantStatus): number =>
   sumOf(sums, (sum) => (sum.status === status ? sum.amountOre : 0));
@@ -107,11 +90,12 @@ export async function summariseContract(context: Reading, id: string): Promise<G
 
 /** Whole months are summed from the index alone. Only this month's periods need their last day looked at. */
 async function awaitingByMonth(context: Reading) {
-  const oldest = await awaitingClaim(context).select('periodEnd').orderBy('periodEnd').limit(1).executeTakeFirst();
+  const awaiting = periodsOf(context).where(isAwaitingClaim(context.today));
+  const oldest = await awaiting.select('periodEnd').orderBy('periodEnd').limit(1).executeTakeFirst();
   if (!oldest) return [];
   const month = yearMonthOf(context.today);
   const earlier = await sumsByMonth(context, { from: yearMonthOf(oldest.periodEnd), to: monthsAfter(month, -1) });
-  const ended = await awaitingClaim(context)
+  const ended = await awaiting
     .where('periodEnd', '>=', firstDayOf(month))
     .select(statusSums)
     .groupBy('status')

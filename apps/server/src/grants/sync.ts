@@ -11,6 +11,7 @@ import {
 import { newId, type Change } from '../core';
 import { inBatches, insertAll } from '../database';
 import type { DueColumns, GrantPeriodRow, GrantRateRow } from './tables';
+import { recountAwaitingClaim } from './tallies';
 
 export const toRate = ({ monthlyOre, ...rate }: GrantRateRow): GrantRate => ({
   ...rate,
@@ -94,6 +95,7 @@ export async function syncGrantPeriods(change: Change, apprenticeIds: readonly s
   if (apprenticeIds.length === 0) return;
   const rates = await loadGrantRates(change);
   await inBatches(apprenticeIds, (batch) => syncBatch(change, batch, rates).then(() => []));
+  await recountAwaitingClaim(change);
 }
 
 /** Whether any of the contract's periods is, or has been, before the county. */

@@ -1,5 +1,5 @@
 import type { GrantStatus, PlannedGrant } from '@laeretid/domain';
-import type { Migrations } from '../database';
+import type { Json, Migrations } from '../database';
 
 export interface GrantRateRow {
   id: string;
@@ -48,6 +48,15 @@ export interface GrantClaimRow {
   companyId: string | null;
   fingerprint: string;
   createdBy: string;
+  /** Its rows' sums by status. */
+  sums: Json;
+}
+
+/** How many periods awaited a claim on that day. */
+export interface GrantTallyRow {
+  officeId: string;
+  day: string;
+  awaitingClaim: number;
 }
 
 export interface GrantShareRow {
@@ -66,6 +75,7 @@ export interface GrantTables {
   grantRejections: GrantPeriodRow;
   grantClaims: GrantClaimRow;
   grantShares: GrantShareRow;
+  grantTallies: GrantTallyRow;
 }
 
 /** Claimed or paid, and the contract now gives another amount. Queries repeat it word for word to use its index. */
@@ -124,7 +134,8 @@ export const grantMigrations: Migrations = {
       scheme plaintext,
       "companyId" plaintext,
       fingerprint plaintext not null,
-      "createdBy" plaintext not null
+      "createdBy" plaintext not null,
+      sums plaintext not null
     );
     create unique index grant_claims_by_number on "grantClaims" ("officeId", number);
 
@@ -149,5 +160,11 @@ export const grantMigrations: Migrations = {
       "updatedAt" plaintext not null
     );
     create unique index grant_shares_by_date on "grantShares" ("officeId", coalesce("companyId", ''), "validFrom");
+
+    create table "grantTallies" (
+      "officeId" plaintext primary key references offices (id),
+      day plaintext not null,
+      "awaitingClaim" integer not null
+    );
   `,
 };

@@ -3,7 +3,7 @@ import { visibleCompanies } from '../companies/queries';
 import { reads, type Reading, type Route } from '../core';
 import { countRows } from '../database';
 import { filteredEvaluations } from '../evaluations/queries';
-import { countAwaitingClaim } from '../grants/counts';
+import { countAwaitingClaim } from '../grants/tallies';
 import { countUnreadMessages } from '../messages/unread';
 import { ownContracts } from './own-contracts';
 

@@ -1,4 +1,4 @@
-import { accountsApi, contractsApi, grantPeriodsApi, peopleApi, retentionApi } from '@laeretid/domain';
+import { accountsApi, contractsApi, grantPeriodsApi, homeApi, peopleApi, retentionApi } from '@laeretid/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import { ledgerFile, readLedger } from '../../src/deletion/ledger';
 import { Client, openOffice, password, startTestServer } from '../support';
@@ -55,5 +55,7 @@ test('records expire five years after the year of the last payment, and go only 
   expect(await foundOnDisk(server, new RegExp(`THE SCAN|${tracesOf('apprentice').source}`))).toEqual([]);
   expect((await admin.call(peopleApi.get, { id: people.apprentice.id })).status).toBe('deleted');
   expect((await admin.call(contractsApi.list)).items.map(({ id }) => id)).toEqual([running.contract.id]);
+  const { items: left } = await admin.call(grantPeriodsApi.list, { query: { status: 'expected' } });
+  expect(await admin.call(homeApi.get)).toMatchObject({ grantPeriodsAwaitingClaim: left.length });
   expect(await readLedger(ledgerFile(server.services.settings.dataDir))).toHaveLength(2);
 });

@@ -1,4 +1,4 @@
-import { addDays, contractsApi, followUpApi, peopleApi } from '@laeretid/domain';
+import { addDays, contractsApi, deletionApi, followUpApi, peopleApi } from '@laeretid/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { withApprenticeship } from '../offices/support';
 import { openOffice, startTestServer, type TestServer, type User } from '../support';
@@ -134,4 +134,20 @@ test('running contracts are listed by longest silence, flagged past the interval
   expect(await ids({ byCompany: true })).toEqual([never.id, recent.id, late.id, onTheDay.id]);
   const { nextCursor } = await admin.call(followUpApi.standings, { query: { byCompany: true, limit: 1 } });
   expect(await ids({ byCompany: true, cursor: nextCursor })).toEqual([recent.id, late.id, onTheDay.id]);
+});
+
+test('the last contact follows a correction, the day of a note that was dated ahead, and an erasure', async () => {
+  const { admin, contact, apprentice, contract } = await setUp();
+  const lastContact = async (reader: User) => (await reader.call(followUpApi.standings)).items[0]?.lastContact;
+  const { id, updatedAt } = await writeNote(contact, contract);
+  await contact.call(followUpApi.update, { id, body: { date: '2026-02-20', updatedAt } });
+  await writeNote(admin, contract, { date: '2026-03-11', officeOnly: true });
+  expect(await lastContact(admin)).toBe('2026-02-20');
+
+  server.setClock('2026-03-11');
+  await server.runDailyJob();
+  expect([await lastContact(admin), await lastContact(contact)]).toEqual(['2026-03-11', '2026-02-20']);
+
+  await admin.call(deletionApi.approve, { id: (await apprentice.call(deletionApi.create, { body: {} })).id, body: {} });
+  expect(await lastContact(admin)).toBeNull();
 });

@@ -7,6 +7,7 @@ import {
   grantRatesApi,
   grantStatuses,
   grantSummaryApi,
+  homeApi,
   nokToOre,
   oreToNok,
   planGrantPeriods,
@@ -125,6 +126,19 @@ test(
         periods = await allPeriods();
         for (const { id: fixedId, amountNok, working } of fixed) {
           expect(periods.find((period) => period.id === fixedId)).toMatchObject({ amountNok, working });
+        }
+
+        const awaiting = periods.filter(({ status, periodEnd }) => status === 'expected' && periodEnd < '2026-12-01');
+        expect(await admin.call(homeApi.get)).toMatchObject({ grantPeriodsAwaitingClaim: awaiting.length });
+        for (const claim of (await admin.call(grantClaimsApi.list)).items) {
+          const groups = (await admin.call(grantClaimsApi.rows, { id: claim.id })).items;
+          const rows = groups.flatMap((group) => group.periods);
+          expect(claim).toMatchObject({
+            periods: rows.length,
+            amountNok: sum(rows),
+            outstandingNok: sum(rows.filter(({ status }) => status === 'claimed')),
+            receivedNok: sum(rows.filter(({ status }) => status === 'paid')),
+          });
         }
 
         const plan = planGrantPeriods((await admin.call(contractsApi.list)).items, await allRates());

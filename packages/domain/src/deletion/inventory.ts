@@ -127,6 +127,7 @@ export const dataInventory: Record<string, TableDeclaration> = {
           'grantsClaimedUntil',
           'evaluationsHandledUntil',
           'tradeTestRegisteredOn',
+          'lastContact',
           'activatedAt',
           'updatedAt',
         ],
@@ -193,6 +194,7 @@ export const dataInventory: Record<string, TableDeclaration> = {
   },
   grantRates: { holds: { office: ['id', 'officeId', 'scheme', 'validFrom', 'monthlyOre', 'updatedAt'] } },
   grantShares: { holds: { office: ['id', 'officeId', 'companyId', 'validFrom', 'sharePct', 'updatedAt'] } },
+  grantTallies: { holds: { office: ['officeId', 'day', 'awaitingClaim'] } },
   grantClaims: {
     holds: {
       office: [
@@ -200,6 +202,7 @@ export const dataInventory: Record<string, TableDeclaration> = {
         'officeId',
         'number',
         'date',
+        'sums',
         'fromMonth',
         'toMonth',
         'county',
