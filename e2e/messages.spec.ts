@@ -66,14 +66,13 @@ test('a message that cannot be sent keeps its text, and a retry sends it once', 
   await expect(page.getByText('You are offline — try again when connected.').first()).toBeVisible();
   await expect(box).toHaveValue('Kan jeg ta fri?');
   await page.context().setOffline(false);
+  await expect(page.getByText('Offline', { exact: true })).toBeHidden();
 
   const sentBodies = async () =>
     (await contact.call(messagesApi.list, { query: { threadId: id } })).items.map(({ body }) => body);
   await page.route('**/api/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await expect(async () => {
-    await send.click();
-    await expect.poll(sentBodies, { timeout: 2000 }).toHaveLength(1);
-  }).toPass();
+  await send.click();
+  await expect.poll(sentBodies).toHaveLength(1);
   await page.reload();
   await expect(box).toHaveValue('Kan jeg ta fri?');
   await send.click();

@@ -19,6 +19,8 @@ export interface Device {
   /** 390 is a phone and 1366, the default, a desktop. */
   width?: number;
   language?: 'en' | 'nb';
+  /** The browser's font size, where 16 is the usual one. */
+  fontSize?: number;
 }
 
 interface Fixtures {
@@ -55,7 +57,7 @@ export const test = base.extend<Fixtures>({
   openDevice: async ({ browser, server }, provide) => {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
-    await provide(async ({ width = 1366, language = 'en' } = {}) => {
+    await provide(async ({ width = 1366, language = 'en', fontSize } = {}) => {
       const context = await browser.newContext({
         baseURL: server.url,
         viewport: { width, height: width < 700 ? 844 : 800 },
@@ -68,7 +70,12 @@ export const test = base.extend<Fixtures>({
         const { protocol, origin } = new URL(request.url());
         if (protocol.startsWith('http') && origin !== server.url) faults.push(`Asked another host: ${request.url()}`);
       });
-      return context.newPage();
+      const page = await context.newPage();
+      if (fontSize) {
+        const devtools = await context.newCDPSession(page);
+        await devtools.send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+      }
+      return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(faults).toEqual([]);

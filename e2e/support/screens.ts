@@ -61,6 +61,7 @@ export async function screensOf(server: TestServer, role: Role): Promise<{ user:
     .map(routeOf)
     .flatMap((route) => {
       const [parent, rest] = route.split(/\/\[\w+\]/);
+      if (route === '/contracts/attention') return `${route}?group=unacknowledged`;
       if (parent === route) return route;
       if (!records[parent]?.length) throw new Error(`No sample record for ${route}`);
       return records[parent].map((id) => `${parent}/${id}${rest}`);
@@ -82,14 +83,3 @@ export async function visit(page: Page, path: string): Promise<void> {
   }, path);
   await expectLoaded(page);
 }
-
-/** What sticks out of the window sideways. A strip or table that scrolls by itself may, but the page may not. */
-export const tooWide = (page: Page): Promise<string[]> =>
-  page.evaluate(() => {
-    const inStrip = ({ parentElement: parent }: Element): boolean =>
-      !!parent && (/auto|scroll/.test(getComputedStyle(parent).overflowX) || inStrip(parent));
-    return [...document.querySelectorAll('body *')]
-      .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
-      .filter((element) => element.textContent && !inStrip(element))
-      .map((element) => `${location.pathname}: ${element.textContent.slice(0, 60)}`);
-  });
