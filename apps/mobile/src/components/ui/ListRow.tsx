@@ -46,8 +46,8 @@ export function ListRow({
 }: Props) {
   const { isRoomy } = useViewport();
   const opens = !!(href ?? onPress);
-  const shownPills = pills.flatMap((pill) => (pill ? [<Pill key={pill.label} {...pill} />] : []));
-  const status = shownPills.length > 0 && <Inline gap="xs">{shownPills}</Inline>;
+  const shownPills = pills.flatMap((pill, place) => (pill ? [<Pill key={place} {...pill} />] : []));
+  const hasPills = shownPills.length > 0;
 
   const content = (
     <>
@@ -65,15 +65,15 @@ export function ListRow({
             {subtitle}
           </Txt>
         )}
-        {!isRoomy && (!!detail || status) && (
-          <Inline>
-            {status}
+        {!isRoomy && (!!detail || hasPills) && (
+          <View style={styles.under}>
+            {shownPills}
             {!!detail && (
               <Txt variant="supporting" style={styles.shrink}>
                 {detail}
               </Txt>
             )}
-          </Inline>
+          </View>
         )}
       </View>
       {isRoomy && !!detail && (
@@ -81,7 +81,7 @@ export function ListRow({
           {detail}
         </Txt>
       )}
-      {isRoomy && status && <View style={styles.status}>{status}</View>}
+      {isRoomy && hasPills && <View style={styles.status}>{shownPills}</View>}
       {badge}
       {opens && (
         <Glyph name={expanded === undefined ? 'forward' : expanded ? 'up' : 'down'} color={palette.fieldBorder} />
@@ -141,7 +141,8 @@ const styles = StyleSheet.create({
   regular: { fontWeight: '500' },
   shrink: { flexShrink: 1 },
   detail: { maxWidth: '35%', textAlign: 'right', fontVariant: ['tabular-nums'] },
-  status: { minWidth: 104, alignItems: 'flex-end' },
+  under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs },
+  status: { minWidth: 104, flexDirection: 'row', justifyContent: 'flex-end', gap: space.xs },
   leading: { paddingLeft: space.sm, marginRight: -space.md, zIndex: 1 },
   trailing: { maxWidth: '100%', paddingHorizontal: space.lg, paddingVertical: space.sm },
   clip: { overflow: 'hidden' },
