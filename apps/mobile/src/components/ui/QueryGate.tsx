@@ -23,13 +23,19 @@ export function readableData<Data>({ data, error }: Loadable<Data>) {
   return withdrawn ? undefined : data;
 }
 
+/** A query is a new object at each render. Apart from it, content is drawn again only when its data changes. */
+function Content<Data>({ data, children }: { data: Data; children: (data: Data) => ReactNode }) {
+  return <>{children(data)}</>;
+}
+
 /** Renders exactly one of loading, error with Retry, empty and content. */
 export function QueryGate<Data>({ query, empty, isEmpty = hasNoItems, children }: Props<Data>) {
   const words = useWords();
   const { t } = words;
   const data = readableData(query);
 
-  if (data !== undefined) return empty && isEmpty(data) ? <Blank {...empty} /> : children(data);
+  if (data !== undefined)
+    return empty && isEmpty(data) ? <Blank {...empty} /> : <Content data={data}>{children}</Content>;
   if (!query.error && !query.isPaused) return <Spinner />;
 
   const kind = query.error instanceof ApiFailure ? query.error.kind : undefined;
