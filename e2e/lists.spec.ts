@@ -133,3 +133,37 @@ test('a long list is not fetched again page by page', async ({ office, openAs })
   await expect(page.getByRole('link', { name: /Bedrift 1000/ })).toBeInViewport();
   await expect.poll(() => asked).toHaveLength(1);
 });
+
+test("an apprentice's page keeps its own contract and tab while another's is open", async ({ office, openAs }) => {
+  const { company, apprentice, contract } = await office.addApprenticeship();
+  const draft = await office.addDraft(await office.addCompany('Nord Tak AS'), apprentice, {
+    startDate: '2027-09-01',
+    endDate: '2028-09-01',
+  });
+  await office.addContract(company, await office.addApprentice('Ola Vik'));
+  const page = await openAs(office.admin, `/apprentices/${apprentice.id}?contract=${draft.id}`);
+  const shown = page.getByRole('combobox', { name: 'Contract shown' });
+  const tab = (name: string) => page.getByRole('tab', { name });
+  const open = async (name: string) => {
+    await openFromMenu(page, 'Apprentices');
+    await page.getByRole('link', { name }).click();
+    await expect(page).toHaveTitle(`${name} · Læretid`);
+  };
+  await expect(shown).toHaveValue(draft.id);
+
+  await open('Ola Vik');
+  await tab('Evaluations').click();
+  await open('Ola Vik');
+  await expect(tab('Contract')).toHaveAttribute('aria-selected', 'true');
+  await open('Ola Vik');
+  await tab('Evaluations').click();
+  await expect(page.getByRole('link', { name: /Period 1/ })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/apprentices');
+
+  await page.evaluate('history.go(-5)');
+  await expect(shown).toHaveValue(draft.id);
+  await shown.selectOption(contract.id);
+  await expect(page).toHaveURL(`/apprentices/${apprentice.id}?contract=${contract.id}`);
+  await expect(shown).toHaveValue(contract.id);
+});

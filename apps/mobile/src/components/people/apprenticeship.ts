@@ -1,6 +1,6 @@
 import { isRunning, type Contract, type Person } from '@laeretid/domain';
-import { useGlobalSearchParams } from 'expo-router';
-import { createContext, useContext } from 'react';
+import { useGlobalSearchParams, useIsFocused } from 'expo-router';
+import { createContext, useContext, useState } from 'react';
 import { readableData } from '@/components/ui';
 import { ApiFailure, type Loadable } from '@/services/api';
 import { useContractsOf, usePerson } from '@/services/people';
@@ -25,8 +25,17 @@ export function useApprenticeship(): Apprenticeship {
   return apprenticeship;
 }
 
+/** The choice is a parameter of the tab, which the layout sees only in the URL. That is another page's while this is hidden. */
+function useChosenContract(apprenticeId: string) {
+  const { id, contract } = useGlobalSearchParams<{ id?: string; contract?: string }>();
+  const isOwnUrl = useIsFocused() && id === apprenticeId;
+  const [chosen, setChosen] = useState(contract);
+  if (isOwnUrl && chosen !== contract) setChosen(contract);
+  return chosen;
+}
+
 export function useLoadedApprenticeship(apprenticeId: string): Loadable<Apprenticeship> {
-  const { contract: chosenId } = useGlobalSearchParams<{ contract?: string }>();
+  const chosenId = useChosenContract(apprenticeId);
   const personRead = usePerson(apprenticeId);
   const contractsRead = useContractsOf(apprenticeId);
 

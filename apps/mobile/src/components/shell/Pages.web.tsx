@@ -1,13 +1,13 @@
 import { Navigator } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { cloneElement, useEffect, useState, type ComponentType } from 'react';
 import { onErasure } from '@/services/api';
-import { afterVisit, type KeptPage } from './keptPages';
+import { afterVisit, type KeptPage, type Visit } from './keptPages';
 import { PageLayer } from './PageLayer.web';
 
 /** Room for a whole menu and a few records. */
 const MAX_HIDDEN = CSS.supports('content-visibility', 'hidden') ? 16 : 0;
 
-function KeptPages({ route, content }: Omit<KeptPage, 'id'>) {
+function KeptPages({ route, content }: Visit) {
   const [pages, setPages] = useState<KeptPage[]>([]);
   if (pages[0]?.content !== content) setPages(afterVisit(pages, route, content, MAX_HIDDEN));
 
@@ -22,12 +22,15 @@ function KeptPages({ route, content }: Omit<KeptPage, 'id'>) {
     .map((page) => <PageLayer key={page.id} page={page} shown={page === pages[0]} onDrop={drop} />);
 }
 
-function CurrentVisit() {
+// The router keys its content by the visit, which would mount the tab anew when a kept page is visited again.
+const Tab = ({ route, content }: Visit) => cloneElement(content, { key: route.name });
+
+function CurrentVisit({ Show }: { Show: ComponentType<Visit> }) {
   const { state, descriptors, NavigationContent } = Navigator.useContext();
   const route = state.routes[state.index]!;
   return (
     <NavigationContent>
-      <KeptPages route={route} content={descriptors[route.key]!.render()} />
+      <Show route={route} content={descriptors[route.key]!.render()} />
     </NavigationContent>
   );
 }
@@ -36,7 +39,15 @@ function CurrentVisit() {
 export function Pages() {
   return (
     <Navigator>
-      <CurrentVisit />
+      <CurrentVisit Show={KeptPages} />
+    </Navigator>
+  );
+}
+
+export function CurrentTab() {
+  return (
+    <Navigator>
+      <CurrentVisit Show={Tab} />
     </Navigator>
   );
 }

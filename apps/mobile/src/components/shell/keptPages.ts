@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 const keptRoutes = new Set([
   'index',
   'apprentices/index',
+  'apprentices/[id]/index',
+  'apprentices/[id]/evaluations',
   'companies/index',
   'companies/[id]/index',
   'contracts/index',
@@ -28,24 +30,33 @@ const keptRoutes = new Set([
   'settings',
 ]);
 
-type Route = { key: string; name: string; params?: object };
+type Place = { name: string; params?: object; state?: { routes: readonly Place[] } };
 
-export type KeptPage = {
-  /** Rises with each page that is mounted. */
-  id: number;
-  /** The latest visit that showed it. */
-  route: Route;
-  content: ReactElement;
-};
+type Route = Place & { key: string };
 
-function addressOf({ name, params = {} }: Route) {
+export type Visit = { route: Route; content: ReactElement };
+
+/** A mounted page, with the latest visit that showed it. A later page has a higher `id`. */
+export type KeptPage = Visit & { id: number };
+
+/** A layout's route names the page inside it in its state, or in its parameters until it has one. */
+function innermost(place: Place): Place {
+  const { id, screen, params } = (place.params ?? {}) as { id?: string; screen?: string; params?: object };
+  const inner = place.state?.routes.at(-1) ?? (screen && { name: screen, params });
+  if (!inner) return place;
+  const page = innermost(inner);
+  return { name: `${place.name}/${page.name}`, params: { id, ...page.params } };
+}
+
+function addressOf(route: Route) {
+  const { name, params = {} } = innermost(route);
   const given = Object.entries(params).filter(([, value]) => value !== undefined);
   return JSON.stringify([name, given.sort()]);
 }
 
 /** Puts the visited page first. It takes over the mounted page of the same visit, or else of the same address. */
 export function afterVisit(pages: readonly KeptPage[], route: Route, content: ReactElement, limit: number) {
-  const kept = pages.filter((page) => page.route.key === route.key || keptRoutes.has(page.route.name));
+  const kept = pages.filter((page) => page.route.key === route.key || keptRoutes.has(innermost(page.route).name));
   const same =
     kept.find((page) => page.route.key === route.key) ??
     kept.find((page) => addressOf(page.route) === addressOf(route));

@@ -1,6 +1,7 @@
-import { Slot, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { ApprenticeTabs } from '@/components/people/ApprenticeTabs';
 import { ApprenticeshipContext, useLoadedApprenticeship } from '@/components/people/apprenticeship';
+import { CurrentTab } from '@/components/shell';
 import { PageFrame, QueryGate } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
@@ -22,7 +23,7 @@ export default function ApprenticeLayout() {
         {(loaded) => (
           <ApprenticeshipContext value={loaded}>
             <ApprenticeTabs />
-            <Slot />
+            <CurrentTab />
           </ApprenticeshipContext>
         )}
       </QueryGate>
