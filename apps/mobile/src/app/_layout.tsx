@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { OfflineBanner, Pages, Toasts } from '@/components/shell';
 import { QuestionHost } from '@/components/ui';
@@ -28,7 +28,9 @@ export default function RootLayout() {
       <KeyboardAvoidingView behavior="padding" style={styles.app}>
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.app}>
           <OfflineBanner />
-          <Pages />
+          <View style={styles.app}>
+            <Pages />
+          </View>
         </SafeAreaView>
       </KeyboardAvoidingView>
       <QuestionHost />

@@ -35,7 +35,7 @@ function CurrentVisit({ Show }: { Show: ComponentType<Visit> }) {
   );
 }
 
-/** A browser has its own history. Pages that were left stay mounted and hidden, so that they show again at once. */
+/** Pages that were left stay mounted and hidden, so that they show again at once. Each covers the whole parent. */
 export function Pages() {
   return (
     <Navigator>

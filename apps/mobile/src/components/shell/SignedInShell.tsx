@@ -30,7 +30,7 @@ export function SignedInShell() {
     <View style={[styles.fill, isDesktop && styles.beside]}>
       {Platform.OS === 'web' && <SkipLink />}
       {isDesktop && <Sidebar />}
-      <View role="main" style={[styles.fill, isDesktop && !keyboardShown && { paddingBottom: bottom }]}>
+      <View role="main" style={[styles.fill, isDesktop && !keyboardShown && { marginBottom: bottom }]}>
         <Pages />
       </View>
       {!isDesktop && !keyboardShown && <TabBar />}
