@@ -1,4 +1,4 @@
-import { roles } from '@laeretid/domain';
+import { messagesApi, roles, threadsApi } from '@laeretid/domain';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
 import { misplacedText } from './support/layout';
@@ -133,6 +133,15 @@ test('empty, loading, failed and offline pages pass axe', async ({ office, openA
   await check(page);
   await page.context().setOffline(true);
   await expect(page.getByText('Frakoblet', { exact: true })).toBeVisible();
+  await check(page);
+});
+
+test('a thread longer than the screen passes axe', async ({ office, openAs }) => {
+  const { contact, apprentice } = await office.addApprenticeship();
+  const { id } = await apprentice.call(threadsApi.create, { body: { subject: 'Ferie', participantIds: [contact.id] } });
+  await apprentice.call(messagesApi.send, { body: { threadId: id, body: 'Kan jeg ta fri? '.repeat(200) } });
+  const page = await openAs(contact, `/messages/${id}`, phone);
+  await expect(page.getByText('Kan jeg ta fri?')).toBeVisible();
   await check(page);
 });
 

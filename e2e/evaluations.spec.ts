@@ -1,5 +1,5 @@
 import { addDays, addMonths, evaluationsApi, todayInOslo } from '@laeretid/domain';
-import { allRatings, expect, fillAndSubmit, test } from './support';
+import { allRatings, expect, expectAccessible, fillAndSubmit, test } from './support';
 
 test('acceptance 4: incomplete submit', async ({ office, openAs }) => {
   const { contact, contract } = await office.addApprenticeship();
@@ -11,6 +11,7 @@ test('acceptance 4: incomplete submit', async ({ office, openAs }) => {
   await page.getByRole('button', { name: 'Submit' }).click();
   await expect(area('Safety')).toHaveAttribute('aria-invalid', 'true');
   await expect(page.getByText('Choose a level.')).toBeInViewport();
+  await expectAccessible(page);
 
   await area('Safety').getByText('On the way').click();
   await page.getByRole('button', { name: 'Submit' }).click();
@@ -64,6 +65,7 @@ test('typed text survives a reload, and a conflict is settled field by field', a
   await expect(
     page.getByRole('radiogroup', { name: 'Agreed goals' }).getByRole('radio', { name: /Mål/ }),
   ).toBeChecked();
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Continue with these' }).click();
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect
@@ -99,7 +101,11 @@ test('the company sees the self-assessment, and the office moves, adds and reope
   await expect(desk.getByText('The apprentice’s own view: 2 – On the way')).toBeVisible();
   await desk.getByRole('button', { name: 'Reopen' }).click();
   await dialog.getByRole('button', { name: 'Reopen' }).click();
-  await expect(desk.getByText(/Earlier version/)).toBeVisible();
+  await desk.setViewportSize({ width: 1366, height: 500 });
+  await desk.getByRole('button', { name: /Earlier version/ }).click();
+  await expect(dialog).toContainText('God framgang.');
+  await expectAccessible(desk);
+  await desk.keyboard.press('Escape');
   await desk.getByRole('button', { name: 'Move the due date' }).click();
   await dialog.getByRole('textbox', { name: 'Due date' }).fill('15.02.2026');
   await dialog.getByRole('button', { name: 'Save' }).click();

@@ -83,6 +83,7 @@ test('a note is found across the office, corrected and withdrawn, and keeps its 
   await expect(page.getByRole('article')).toContainText('Withdrawn');
   await page.getByRole('button', { name: 'Earlier versions' }).click();
   await expect(page.getByRole('dialog')).toContainText(/takstoler.*stillas/);
+  await expectAccessible(page);
 });
 
 test('a note written without signal waits in the log and arrives once', async ({ office, openAs }) => {

@@ -71,8 +71,8 @@ test('a message that cannot be sent keeps its text, and a retry sends it once', 
   const sentBodies = async () =>
     (await contact.call(messagesApi.list, { query: { threadId: id } })).items.map(({ body }) => body);
   await page.route('**/api/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await send.click();
-  await expect.poll(sentBodies).toHaveLength(1);
+  await Promise.all([page.waitForEvent('requestfailed', (request) => request.method() === 'POST'), send.click()]);
+  expect(await sentBodies()).toHaveLength(1);
   await page.reload();
   await expect(box).toHaveValue('Kan jeg ta fri?');
   await send.click();

@@ -2,11 +2,13 @@ import { formatTimestamp, noticeKinds, noticePath } from '@laeretid/domain';
 import type { Href } from 'expo-router';
 import { ActionButton, ListPage, ListRow } from '@/components/ui';
 import { useWords } from '@/i18n';
+import { useMe } from '@/services/api';
 import { useUnread } from '@/services/home';
 import { markNoticesRead, useNotices } from '@/services/notices';
 
 export default function NoticesScreen() {
   const { t, say } = useWords();
+  const { role } = useMe();
   const notices = useNotices();
   const hasUnread = !!useUnread().data?.unreadNotices || notices.data?.some(({ readAt }) => !readAt);
 
@@ -29,7 +31,7 @@ export default function NoticesScreen() {
       renderRow={(notice) => (
         <ListRow
           title={say(noticeKinds[notice.kind])}
-          subtitle={notice.apprenticeName}
+          subtitle={role === 'apprentice' ? null : notice.apprenticeName}
           detail={formatTimestamp(notice.createdAt)}
           bold={!notice.readAt}
           pills={[!notice.readAt && { label: t('notices.new'), tone: 'info' }]}

@@ -1,21 +1,19 @@
 import { accountsApi } from '@laeretid/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { EntryPage } from '@/components/accounts/EntryPage';
 import { NewPasswordField } from '@/components/accounts/NewPasswordField';
+import { useHasJustSignedIn } from '@/components/accounts/useHasJustSignedIn';
 import { FormActions, useSchemaForm } from '@/components/form';
 import { ActionButton, Callout, Panel, QueryGate, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
 import { resetPassword, useResetLink } from '@/services/accounts';
-import { ApiFailure, describeFailure, useSession } from '@/services/api';
+import { ApiFailure, describeFailure } from '@/services/api';
 
 export default function NewPasswordScreen() {
   const words = useWords();
   const { t } = words;
   const { code } = useLocalSearchParams<{ code: string }>();
-  const token = useSession((session) => session.token);
-  const [tokenAtStart] = useState(token);
-  const used = !!token && token !== tokenAtStart;
+  const used = useHasJustSignedIn();
   const link = useResetLink(code, !used);
   const form = useSchemaForm({
     schema: accountsApi.resetPassword.body,

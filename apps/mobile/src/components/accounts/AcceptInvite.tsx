@@ -1,7 +1,6 @@
 import { accountsApi, roleWords } from '@laeretid/domain';
 import { openURL } from 'expo-linking';
 import { Redirect } from 'expo-router';
-import { useState } from 'react';
 import { Platform } from 'react-native';
 import { FormActions, TextField, useSchemaForm } from '@/components/form';
 import { ActionButton, Callout, Panel, QueryGate, Txt } from '@/components/ui';
@@ -10,14 +9,13 @@ import { acceptInvite, useInvite } from '@/services/accounts';
 import { ApiFailure, describeFailure, useSession } from '@/services/api';
 import { EntryPage } from './EntryPage';
 import { NewPasswordField } from './NewPasswordField';
+import { useHasJustSignedIn } from './useHasJustSignedIn';
 
 export function AcceptInvite({ code }: { code: string }) {
   const words = useWords();
   const { t } = words;
   const { server, token, person } = useSession();
-  const [tokenAtStart] = useState(token);
-  const accepted = !!token && token !== tokenAtStart;
-  // Asking about a code that was just used would count as a failed try.
+  const accepted = useHasJustSignedIn();
   const invite = useInvite(code, !accepted);
 
   if (accepted) return <Redirect href="/" />;

@@ -12,12 +12,12 @@ import { FileSources } from './FileSources';
 import { ProgressBar } from './ProgressBar';
 
 /** The value from picking until the file is up. No schema accepts it, so a form cannot be saved without its file. */
-export const UPLOAD_PENDING = 'upload-pending';
+const UPLOAD_PENDING = 'upload-pending';
 
 type Props = InputProps<string> & { imagesOnly?: boolean };
 
 /** Uploads the picked file at once. Its value is the file's url, or '' with none. */
-export function AttachmentBox({ label, help, error, value, onChange, imagesOnly }: Props) {
+function AttachmentBox({ label, help, error, value, onChange, imagesOnly }: Props) {
   const words = useWords();
   const { t } = words;
   const [attempt, setAttempt] = useState<{ file: PickedFile; share: number; failure?: unknown }>();

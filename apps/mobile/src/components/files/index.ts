@@ -1,4 +1,4 @@
-export { AttachmentBox, AttachmentField, UPLOAD_PENDING } from './AttachmentBox';
+export { AttachmentField } from './AttachmentBox';
 export { AttachmentView } from './AttachmentView';
 export { HeldAttachmentBox } from './HeldAttachmentBox';
 export { ProgressBar } from './ProgressBar';

@@ -13,7 +13,7 @@ import {
 import { z } from 'zod';
 import type { SchemaForm } from '@/components/form';
 
-export type NoteValues = NoteSharing & {
+type NoteValues = NoteSharing & {
   contractId: string;
   date: string;
   type: NoteType;

@@ -74,6 +74,7 @@ function ApprenticeRow({ contract }: { contract: HomeContract }) {
   const { isRoomy } = useViewport();
   const { apprenticeId, apprenticeName, apprenticeDeleted, trade, status, nextEvaluation: next } = contract;
   const urgency = urgencyOf(contract);
+  const due = next ? t('home.nextEvaluationOn', { date: formatDate(next.dueDate) }) : t('home.noEvaluation');
   const pills: Record<'overdue' | 'soon', PillProps> = {
     overdue: { label: say(evaluationStatusWords.overdue), tone: 'wrong' },
     soon: { label: t('home.dueSoon.pill'), tone: 'attention' },
@@ -81,8 +82,9 @@ function ApprenticeRow({ contract }: { contract: HomeContract }) {
   return (
     <ListRow
       title={apprenticeName}
-      subtitle={trade}
-      detail={next ? t('home.nextEvaluationOn', { date: formatDate(next.dueDate) }) : t('home.noEvaluation')}
+      // Beside a pill and a button, a column for the date would leave the name no room.
+      subtitle={isRoomy ? `${trade}\n${due}` : trade}
+      detail={isRoomy ? null : due}
       pills={[urgency ? pills[urgency] : status !== 'active' && contractPill(status, words)]}
       href={`/apprentices/${apprenticeId}`}
       trailing={

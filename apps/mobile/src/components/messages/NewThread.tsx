@@ -26,10 +26,11 @@ export function NewThread({ suggested }: { suggested: Person[] }) {
   return (
     <Panel>
       <Bound form={form} name="participantIds" blank={idsOf([])}>
-        {({ onChange, error }) => (
+        {({ onChange, error, focusRef }) => (
           <RecipientsBox
             chosen={chosen}
             error={error}
+            focusRef={focusRef}
             onChange={(people) => {
               setChosen(people);
               onChange(idsOf(people));

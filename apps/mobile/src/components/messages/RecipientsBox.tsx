@@ -1,13 +1,22 @@
 import { participantsProblem, roleWords, type Person } from '@laeretid/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionButton, CheckBox, Dialog, Inline, Labelled, PagedRows, SearchBox } from '@/components/ui';
+import {
+  ActionButton,
+  CheckBox,
+  Dialog,
+  Inline,
+  Labelled,
+  PagedRows,
+  SearchBox,
+  type InputProps,
+} from '@/components/ui';
 import { useWords } from '@/i18n';
 import { useMe } from '@/services/api';
 import { useRecipients } from '@/services/messages';
 import { space } from '@/theme';
 
-type Props = { chosen: readonly Person[]; onChange: (chosen: Person[]) => void; error?: string };
+type Props = { chosen: readonly Person[]; onChange: (chosen: Person[]) => void };
 
 const without = (people: readonly Person[], person: Person) => people.filter(({ id }) => id !== person.id);
 
@@ -47,7 +56,12 @@ function Picker({ chosen, onChange, onClose }: Props & { onClose: () => void }) 
 }
 
 /** Offers only those whom the rules allow beside the people already chosen. */
-export function RecipientsBox({ chosen, onChange, error }: Props) {
+export function RecipientsBox({
+  chosen,
+  onChange,
+  error,
+  focusRef,
+}: Props & Pick<InputProps<unknown>, 'error' | 'focusRef'>) {
   const { t } = useWords();
   const [picking, setPicking] = useState(false);
   return (
@@ -67,6 +81,7 @@ export function RecipientsBox({ chosen, onChange, error }: Props) {
               />
             ))}
             <ActionButton
+              ref={focusRef}
               compact
               variant={chosen.length > 0 ? 'text' : 'outlined'}
               icon="invite"

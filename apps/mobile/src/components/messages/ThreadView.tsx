@@ -4,6 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActionButton, Callout, goBack, QueryGate, Txt } from '@/components/ui';
+import { keyboardStop } from '@/components/ui/keyboard';
 import { useColumn } from '@/components/ui/PageFrame';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
 import { useWords } from '@/i18n';
@@ -72,6 +73,7 @@ export function ThreadView({ thread }: { thread: OpenedThread }) {
           {(newestFirst) => (
             <FlashList
               ref={list}
+              {...keyboardStop}
               data={[...newestFirst].reverse()}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (

@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useViewport } from '@/hooks/useViewport';
 import { reportFailure } from '@/services/api';
@@ -20,6 +20,7 @@ const looks = {
 export type ButtonLook = keyof typeof looks;
 
 type Props = {
+  ref?: Ref<View>;
   label: string;
   variant?: ButtonLook;
   icon?: GlyphName;
@@ -36,6 +37,7 @@ type Props = {
 };
 
 export function ActionButton({
+  ref,
   label,
   variant = 'filled',
   icon,
@@ -67,6 +69,7 @@ export function ActionButton({
 
   return (
     <Touch
+      ref={ref}
       href={href}
       onPress={press}
       disabled={disabled}

@@ -5,7 +5,7 @@ import { palette, space, textScale } from '@/theme';
 import { Txt } from './Txt';
 
 /** `wide` takes a whole line. `long` does so only on a phone, as an e-mail address needs. */
-export type Fact = { label: string; value: ReactNode; wide?: boolean; long?: boolean };
+type Fact = { label: string; value: ReactNode; wide?: boolean; long?: boolean };
 
 /** Labelled values in columns. A fact with no value is left out. */
 export function Facts({ items }: { items: readonly (Fact | false)[] }) {

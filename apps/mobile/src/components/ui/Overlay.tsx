@@ -6,6 +6,7 @@ import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { corners, measures, palette, space } from '@/theme';
 import { ActionButton, ButtonGroup } from './ActionButton';
+import { keyboardStop } from './keyboard';
 import { Scroller } from './Scroller';
 import { Txt } from './Txt';
 
@@ -58,8 +59,11 @@ export function Overlay({ title, onClose, onShow, actions, tall, children }: Ove
               </Txt>
               <ActionButton variant="text" icon="close" iconOnly label={t('common.close')} onPress={onClose} />
             </View>
-            <Scroller contentStyle={styles.content}>
-              <CoverContext value={setCovered}>{children}</CoverContext>
+            <Scroller>
+              {/* Content that is only read has no control from which a keyboard could scroll it. */}
+              <View {...(!actions && !tall && keyboardStop)} style={styles.content}>
+                <CoverContext value={setCovered}>{children}</CoverContext>
+              </View>
             </Scroller>
             {actions && (
               <View style={styles.actions}>
@@ -95,6 +99,6 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   title: { flex: 1 },
-  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm, outlineColor: palette.focus, outlineOffset: -3 },
   actions: { padding: space.lg, paddingTop: space.sm },
 });

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
   caution: { backgroundColor: palette.caution, borderColor: palette.cautionBorder },
   section: { gap: space.md, marginTop: space.sm },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale, gap: space.xs },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 200 * textScale, gap: space.xs },
 });

@@ -2,7 +2,7 @@ import { Link, usePathname, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { measures, palette, space } from '@/theme';
-import { arrowKeys, tabStop } from './arrowKeys';
+import { arrowKeys, tabStop } from './keyboard';
 import { Glyph } from './Glyph';
 import { Touch } from './Touch';
 import { Txt } from './Txt';

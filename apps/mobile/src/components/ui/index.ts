@@ -4,7 +4,7 @@ export { Blank, Spinner, type BlankProps } from './Blank';
 export { Callout } from './Callout';
 export { CounterTile } from './CounterTile';
 export { Dialog, QuestionHost } from './Dialog';
-export { Facts, type Fact } from './Facts';
+export { Facts } from './Facts';
 export { FiguresTable } from './FiguresTable';
 export { Filters, SearchBox } from './Filters';
 export { Glyph } from './Glyph';

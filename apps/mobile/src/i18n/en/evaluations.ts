@@ -16,7 +16,7 @@ export const evaluations = {
   'evaluations.submitted': 'Submitted',
   'evaluations.acknowledge': 'Acknowledge',
   'evaluations.acknowledged': 'Acknowledged',
-  'evaluations.meaning': 'Acknowledging means that you have read this.',
+  'evaluations.meaning': 'Acknowledging means that you have read this. You cannot add or change a comment afterwards.',
   'evaluations.apprenticeComment': 'The apprentice’s comment',
   'evaluations.reopen': 'Reopen',
   'evaluations.reopenMessage': 'It becomes a draft again, and needs a new acknowledgement. This version is kept.',

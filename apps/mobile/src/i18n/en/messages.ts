@@ -4,7 +4,7 @@ export const messages = {
   'messages.title': 'Messages',
   'messages.new': 'New thread',
   'messages.empty.title': 'No messages yet',
-  'messages.empty.message': 'Start a thread with New thread.',
+  'messages.empty.message': 'Press New thread to write to someone.',
   'messages.own': 'Only threads I am in',
   'messages.unread': { one: '1 unread', other: '{count} unread' },
   'messages.to': 'To',

@@ -16,7 +16,8 @@ export const evaluations: typeof english = {
   'evaluations.submitted': 'Levert',
   'evaluations.acknowledge': 'Bekreft',
   'evaluations.acknowledged': 'Bekreftet',
-  'evaluations.meaning': 'Når du bekrefter, sier du at du har lest dette.',
+  'evaluations.meaning':
+    'Når du bekrefter, sier du at du har lest dette. Du kan ikke legge til eller endre en kommentar etterpå.',
   'evaluations.apprenticeComment': 'Lærlingens kommentar',
   'evaluations.reopen': 'Gjenåpne',
   'evaluations.reopenMessage': 'Den blir et utkast igjen og må bekreftes på nytt. Denne versjonen blir tatt vare på.',

@@ -4,7 +4,7 @@ export const messages: typeof english = {
   'messages.title': 'Meldinger',
   'messages.new': 'Ny samtale',
   'messages.empty.title': 'Ingen meldinger ennå',
-  'messages.empty.message': 'Start en samtale med Ny samtale.',
+  'messages.empty.message': 'Trykk på Ny samtale for å skrive til noen.',
   'messages.own': 'Bare samtaler jeg er med i',
   'messages.unread': { one: '1 ulest', other: '{count} uleste' },
   'messages.to': 'Til',

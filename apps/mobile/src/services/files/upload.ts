@@ -11,7 +11,7 @@ import { asFormData } from './bytes';
 import type { PickedFile } from './picking';
 
 // Ten megabytes take this long on a poor signal.
-export const UPLOAD_MS = 10 * 60_000;
+const UPLOAD_MS = 10 * 60_000;
 
 type Options = { onProgress?: (share: number) => void; signal?: AbortSignal };
 

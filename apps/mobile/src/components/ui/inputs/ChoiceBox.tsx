@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { corners, measures, palette, space, textScale, tones } from '@/theme';
-import { arrowKeys, tabStop } from '../arrowKeys';
+import { arrowKeys, tabStop } from '../keyboard';
 import { Touch } from '../Touch';
 import { Txt } from '../Txt';
 import { Labelled, type InputProps, type Option } from './Labelled';

@@ -6,7 +6,7 @@ import { Txt } from '../Txt';
 
 export type Focusable = { focus(): void };
 
-export type LabelProps = { label: string; help?: string; error?: string; optional?: boolean };
+type LabelProps = { label: string; help?: string; error?: string; optional?: boolean };
 
 /** What every input takes. */
 export type InputProps<Value> = LabelProps & {
@@ -19,7 +19,7 @@ export type InputProps<Value> = LabelProps & {
 
 export type Option<Value> = { value: Value; label: string; hint?: string };
 
-export type Described = {
+type Described = {
   'aria-label': string;
   'aria-invalid': boolean;
   'aria-describedby'?: string;

@@ -19,3 +19,6 @@ export const arrowKeys = Platform.OS === 'web' && { onKeyDown: moveFocus };
 /** Such a row is one stop for the Tab key: its chosen member, or else its first. */
 export const tabStop = (index: number, chosenIndex: number) =>
   Platform.OS === 'web' && ({ tabIndex: index === Math.max(chosenIndex, 0) ? 0 : -1 } as const);
+
+/** Lets the keyboard reach, and so scroll, something that holds no control. */
+export const keyboardStop = Platform.OS === 'web' && ({ tabIndex: 0 } as const);
