@@ -47,19 +47,34 @@ function writeText(doc: Doc, style: Style, text: string, { before = 0, after = 6
   doc.y += after;
 }
 
+interface Cell {
+  height: number;
+  /** Leaves `doc.y` below the text. */
+  draw(top: number): void;
+}
+
+function layOutCell(doc: Doc, text: string, style: Style, left: number, box: { width: number; align?: 'right' }): Cell {
+  const slack = box.width - styled(doc, style).widthOfString(text);
+  if (slack < 0 || text.includes('\n')) {
+    return { height: doc.heightOfString(text, box), draw: (top) => styled(doc, style).text(text, left, top, box) };
+  }
+  // Most cells fit on a line, and are spared the search for places to break it.
+  const height = doc.currentLineHeight(true);
+  return {
+    height,
+    draw(top) {
+      styled(doc, style).text(text, left + (box.align ? slack : 0), top, { lineBreak: false });
+      doc.y = top + height;
+    },
+  };
+}
+
 function layOutRow(doc: Doc, columns: PdfColumn[], texts: string[], styleOf: (column: number) => Style) {
   const unit = textWidth(doc) / columns.reduce((sum, { share = 1 }) => sum + share, 0);
   let left = MARGIN;
   const cells = columns.map(({ share = 1, align }, index) => {
-    const text = printable(texts[index] ?? '');
-    const options = { width: share * unit - (index < columns.length - 1 ? 2 * CELL_PADDING : 0), align };
-    const cell = {
-      text,
-      left,
-      options,
-      style: styleOf(index),
-      height: styled(doc, styleOf(index)).heightOfString(text, options),
-    };
+    const width = share * unit - (index < columns.length - 1 ? 2 * CELL_PADDING : 0);
+    const cell = layOutCell(doc, printable(texts[index] ?? ''), styleOf(index), left, { width, align });
     left += share * unit;
     return cell;
   });
@@ -70,7 +85,7 @@ function layOutRow(doc: Doc, columns: PdfColumn[], texts: string[], styleOf: (co
 
 function drawRow(doc: Doc, { cells }: ReturnType<typeof layOutRow>): void {
   const top = doc.y + CELL_PADDING;
-  for (const { text, left, options, style } of cells) styled(doc, style).text(text, left, top, options);
+  for (const cell of cells) cell.draw(top);
   doc.y += CELL_PADDING;
   doc
     .moveTo(MARGIN, doc.y)
