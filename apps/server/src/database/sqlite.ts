@@ -6,6 +6,9 @@ import type { Database, Db } from './engine';
 import { describeDataToPlanner } from './sqlite-statistics';
 
 const CACHED_STATEMENTS = 500;
+// The system caches the file too, so the default of 16 MB for each connection of each thread buys little.
+const READER_CACHE_KB = 6_000;
+const WRITER_CACHE_KB = 2_000;
 const LONGEST_WAIT_FOR_WRITER_MS = 60_000;
 
 // better-sqlite3 makes a row as an array in half the time that it takes to make it as an object.
@@ -31,7 +34,8 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
 }
 
 // Kysely prepares every statement anew, which costs more than running most of them.
-function withStatementCache(connection: Sqlite.Database): Db {
+function withStatementCache(connection: Sqlite.Database, pageCacheKb: number): Db {
+  connection.pragma(`cache_size = -${pageCacheKb}`);
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string) => {
     let statement = statements.get(sql);
@@ -81,9 +85,9 @@ export function openSqlite(file: string): Database {
   ]) {
     connection.pragma(pragma);
   }
-  const writer = withStatementCache(connection);
+  const writer = withStatementCache(connection, WRITER_CACHE_KB);
   // A second connection to :memory: would be another database.
-  const reader = connection.memory ? writer : withStatementCache(new Sqlite(file, { readonly: true }));
+  const reader = connection.memory ? writer : withStatementCache(new Sqlite(file, { readonly: true }), READER_CACHE_KB);
 
   return {
     engine: 'sqlite',

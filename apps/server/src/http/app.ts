@@ -44,7 +44,7 @@ export async function buildApp(services: Services, { webRoot, log, workers }: Ap
   logChanges(app);
   await app.register(compress, {
     threshold: 4096,
-    syncThreshold: 65_536,
+    syncThreshold: 262_144,
     encodings: ['gzip'],
     zlibOptions: { level: 1 },
   });
