@@ -36,7 +36,7 @@ export const companyMigrations: Migrations = {
       "createdAt" plaintext not null,
       "updatedAt" plaintext not null
     );
-    create index organisations_by_name on organisations ("officeId", "sortKey", id);
+    create index organisations_by_name on organisations ("officeId", "sortKey", id, kind, "deletedAt");
     create unique index organisations_number on organisations ("officeId", kind, "orgNumber") where "deletedAt" is null;
   `,
 };

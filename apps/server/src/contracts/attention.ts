@@ -76,7 +76,7 @@ function noContact(context: Reading): Source {
       not(
         exists(
           selectFrom('persons')
-            .select('persons.id')
+            .select('persons.orgId')
             .whereRef('persons.orgId', '=', 'organisations.id')
             .where('persons.status', '=', 'active')
             .where('persons.deactivatedAt', 'is', null),
@@ -109,6 +109,7 @@ function unacknowledged(context: Reading): Source {
   const evaluations = filteredEvaluations(context, { status: 'submitted' })
     .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
     .where('evaluations.submittedAt', '<=', submittedBy)
+    .where('evaluations.acknowledgedAt', 'is', null)
     .where('apprentice.status', '!=', 'deleted')
     .where((eb) =>
       eb('contracts.lastDay', 'is', null).or('contracts.lastDay', '>=', addDays(today, -thresholds.afterLastDayDays)),

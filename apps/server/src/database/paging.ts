@@ -37,7 +37,7 @@ export async function fetchPage<DB, TB extends keyof DB, Row, Item>(
   const rows = (await page.execute()) as Row[];
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit).map(present),
+    items: rows.slice(0, limit).map((row) => present(row)),
     nextCursor: last
       ? Buffer.from(JSON.stringify(Object.values(by).map((name) => last[name]))).toString('base64url')
       : null,

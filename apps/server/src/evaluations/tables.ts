@@ -81,6 +81,8 @@ export const evaluationMigrations: Migrations = {
     create index evaluations_by_date on evaluations ("officeId", "dueDate", id);
     create index evaluations_by_status on evaluations ("officeId", status, "dueDate", id, "contractId");
     create index evaluations_open on evaluations ("officeId", "dueDate", id) where status in ('scheduled', 'draft', 'overdue');
+    create index evaluations_unacknowledged on evaluations ("officeId", status, "submittedAt", id, "contractId")
+      where "submittedAt" is not null and "acknowledgedAt" is null;
 
     create table evaluation_versions (
       id plaintext primary key,

@@ -41,7 +41,7 @@ export async function loadGroups(sources: Periods[]): Promise<ClaimGroup[]> {
       ({ contractId }) => contractId,
     ),
   ].flatMap(([id, rows]) => {
-    const periods = rows.map((row) => ({ ...toPeriod(row), reopened: reopened.has(row) }));
+    const periods = rows.map((row) => toPeriod(row, reopened.has(row)));
     return periods.slice(0, 1).map(({ apprenticeId, apprenticeName, apprenticeDeleted, companyName }) => ({
       id,
       apprenticeId,

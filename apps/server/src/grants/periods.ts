@@ -17,29 +17,26 @@ import {
 import { newId, notFound, type Reading, type Writing } from '../core';
 import { fetchPage } from '../database';
 import { recordHistory } from '../history/record';
+import { pageOfGroups } from './claim-rows';
 import { isUnsettled } from './conditions';
 import { nokOrNull, periodsOf, toPeriod, withNames, type NamedPeriodRow } from './present';
 import { syncGrantPeriods } from './sync';
 import type { GrantPeriodRow } from './tables';
 import { recountAwaitingClaim, recountClaim } from './tallies';
 
-export function listPeriods(context: Reading, query: GrantPeriodFilter & PageQuery): Promise<Page<GrantPeriod>> {
+export async function listPeriods(context: Reading, query: GrantPeriodFilter & PageQuery): Promise<Page<GrantPeriod>> {
   const { contractId, status, month, toSettle } = query;
-  let periods = withNames(periodsOf(context));
+  let periods = periodsOf(context);
   if (contractId) periods = periods.where('grantPeriods.contractId', '=', contractId);
   if (status) periods = periods.where('grantPeriods.status', '=', status);
   if (toSettle) periods = periods.where(isUnsettled);
   if (!month) {
     const by = { 'grantPeriods.month': 'month', 'grantPeriods.id': 'id' } as const;
-    return fetchPage(periods, { by }, query, toPeriod);
+    return fetchPage(withNames(periods), { by }, query, toPeriod);
   }
-  const ofMonth = periods.where('contracts.officeId', '=', context.actor.officeId).where('month', '=', month);
-  const by = {
-    'contracts.sortKey': 'sortKey',
-    'contracts.startDate': 'startDate',
-    'contracts.id': 'contractId',
-  } as const;
-  return fetchPage(ofMonth.select('contracts.startDate'), { by }, query, toPeriod);
+  // A contract has one period a month, so a month is listed by the apprentice's name.
+  const { items, nextCursor } = await pageOfGroups(context, [periods.where('month', '=', month)], {}, query);
+  return { items: items.flatMap((group) => group.periods), nextCursor };
 }
 
 const findPeriod = (context: Reading, id: string) =>

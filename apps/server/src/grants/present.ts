@@ -23,7 +23,7 @@ export const periodsOf = ({ see }: { see: See }) => see('grantPeriods');
 
 export type NamedPeriodRow = Awaited<ReturnType<ReturnType<typeof withNames>['execute']>>[number];
 
-export function toPeriod(row: NamedPeriodRow): GrantPeriod {
+export function toPeriod(row: NamedPeriodRow, reopened = false): GrantPeriod {
   const { monthDays, dueOre, settledOre, settledAt } = row;
   return {
     id: row.id,
@@ -45,7 +45,7 @@ export function toPeriod(row: NamedPeriodRow): GrantPeriod {
     claimedAt: row.claimedAt,
     paidAt: row.paidAt,
     receivedNok: nokOrNull(row.receivedOre),
-    reopened: false,
+    reopened,
     toSettle: hasDifference(row)
       ? {
           dueNok: nokOrNull(dueOre),

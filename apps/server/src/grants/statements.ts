@@ -8,35 +8,48 @@ import {
   type Page,
   type PageQuery,
 } from '@laeretid/domain';
+import type { InferResult } from 'kysely';
 import type { Reading } from '../core';
 import { groupBy } from '../database';
 import { amountIn, atCompanies, pageOfCompanies, periodsIn } from './summary';
 
-/** The companies' claimed and paid periods in these months, each paid one with its split. */
-export async function loadStatementRows(context: Reading, months: MonthRange, companies: { id: string }[]) {
-  const shares = await context.see('grantShares').selectAll().execute();
-  const rows = await atCompanies(context, periodsIn(context, months), companies)
-    .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
+/** The companies' claimed and paid periods in these months. */
+const statementPeriods = (context: Reading, months: MonthRange, companies: { id: string }[]) =>
+  atCompanies(context, periodsIn(context, months), companies)
     .where('grantPeriods.status', 'in', ['claimed', 'paid'])
-    .select(['contracts.companyId', 'apprentice.name as apprenticeName', 'grantPeriods.status'])
-    .select(['month', 'periodStart', 'periodEnd', 'paidAt', 'amountOre', 'receivedOre'])
-    .orderBy('contracts.sortKey')
-    .orderBy('contracts.id')
-    .orderBy('month')
-    .execute();
+    .select(['contracts.companyId', 'grantPeriods.status', 'periodStart', 'amountOre', 'receivedOre']);
+
+type Period = InferResult<ReturnType<typeof statementPeriods>>[number];
+
+async function withSplits<Row extends Period>({ see }: Reading, rows: Row[]) {
+  const shares = await see('grantShares').selectAll().execute();
   return rows.map((row) => {
     const sharePct = sharePctOn(shares, row.companyId, row.periodStart);
     const split =
       sharePct === null || row.receivedOre === null ? null : { sharePct, ...splitGrant(row.receivedOre, sharePct) };
-    return { ...row, split };
+    // Copying each row would take longer than the rest of the request.
+    return Object.assign(row, { split });
   });
+}
+
+type SplitPeriod = Awaited<ReturnType<typeof withSplits<Period>>>[number];
+
+export async function loadStatementRows(context: Reading, months: MonthRange, companies: { id: string }[]) {
+  const rows = await statementPeriods(context, months, companies)
+    .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
+    .select(['apprentice.name as apprenticeName', 'month', 'periodEnd', 'paidAt'])
+    .orderBy('contracts.sortKey')
+    .orderBy('contracts.id')
+    .orderBy('month')
+    .execute();
+  return withSplits(context, rows);
 }
 
 export type StatementRow = Awaited<ReturnType<typeof loadStatementRows>>[number];
 
-export const lacksShare = ({ status, split }: StatementRow): boolean => status === 'paid' && !split;
+export const lacksShare = ({ status, split }: SplitPeriod): boolean => status === 'paid' && !split;
 
-export function statementSums(rows: StatementRow[]): Omit<GrantStatement, 'id' | 'companyName'> {
+export function statementSums(rows: SplitPeriod[]): Omit<GrantStatement, 'id' | 'companyName'> {
   const part = (name: 'companyOre' | 'officeOre') =>
     rows.some(lacksShare) ? null : oreToNok(sumOf(rows, ({ split }) => split && split[name]));
   return {
@@ -50,7 +63,8 @@ export function statementSums(rows: StatementRow[]): Omit<GrantStatement, 'id' |
 export async function listStatements(context: Reading, query: MonthRange & PageQuery): Promise<Page<GrantStatement>> {
   const paid = periodsIn(context, query).where('grantPeriods.status', '=', 'paid');
   const { items, nextCursor } = await pageOfCompanies(context, paid, query);
-  const rows = items.length > 0 ? await loadStatementRows(context, query, items) : [];
+  const rows =
+    items.length > 0 ? await withSplits(context, await statementPeriods(context, query, items).execute()) : [];
   const byCompany = groupBy(rows, ({ companyId }) => companyId);
   return {
     items: items.map((company) => ({ ...company, ...statementSums(byCompany.get(company.id) ?? []) })),

@@ -68,6 +68,7 @@ export const atCompanies = ({ see }: Reading, periods: ReturnType<typeof periods
   const companyIds = companies.map(({ id }) => id);
   return periods
     .innerJoin('contracts', 'contracts.id', 'grantPeriods.contractId')
+    .where('contracts.companyId', 'in', companyIds)
     .where('contractId', 'in', see('contracts').select('contracts.id').where('contracts.companyId', 'in', companyIds));
 };
 

@@ -38,6 +38,6 @@ export const personMigrations: Migrations = {
     create unique index persons_email on persons (email);
     create index persons_by_name on persons ("officeId", "sortKey", id);
     create index persons_by_role on persons ("officeId", role, "sortKey", id);
-    create index persons_by_organisation on persons ("orgId", role);
+    create index persons_by_organisation on persons ("orgId", role, status, "deactivatedAt");
   `,
 };

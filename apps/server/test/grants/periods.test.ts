@@ -132,3 +132,22 @@ test('moving "Grants claimed until" earlier makes the periods that it skipped', 
   });
   expect((await periodsOf(admin, contract))[0]?.month).toBe('2026-01');
 });
+
+test("a month's periods are paged by the apprentice's name", async () => {
+  const { office, admin } = await open();
+  const company = await office.addCompany();
+  for (const [name, startDate] of [
+    ['Åse Lien', '2025-08-01'],
+    ['Bo Vik', '2026-04-01'],
+    ['Zara Ali', '2025-08-01'],
+    ['Eva Rud', '2026-03-20'],
+  ] as const) {
+    await office.addContract(company, await office.addApprentice(name), { startDate });
+  }
+  const page = (cursor?: string | null) =>
+    admin.call(grantPeriodsApi.list, { query: { month: '2026-03', limit: 2, cursor: cursor ?? undefined } });
+
+  const first = await page();
+  expect(first.items).toMatchObject([{ apprenticeName: 'Eva Rud', month: '2026-03' }, { apprenticeName: 'Zara Ali' }]);
+  expect(await page(first.nextCursor)).toMatchObject({ items: [{ apprenticeName: 'Åse Lien' }], nextCursor: null });
+});
