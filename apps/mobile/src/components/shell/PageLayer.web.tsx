@@ -2,7 +2,14 @@ import { cloneElement, memo, useDeferredValue, useLayoutEffect, useRef, useState
 import { PageShownContext, PageUnsettledContext } from '@/hooks/useKeptPage';
 import type { KeptPage } from './keptPages';
 
-const layer = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column', outline: 'none', contain: 'strict' } as const;
+const layer = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  outline: 'none',
+  contain: 'strict',
+} as const;
 
 // Unlike `display: none` this keeps the layout, and it too takes the page out of the tab order and of Find.
 const hiddenLayer = { ...layer, contentVisibility: 'hidden', zIndex: -1 } as const;
