@@ -1,8 +1,7 @@
 import { fileIdOf, fileUrlOf, refuse, type NoticeKind, type Page, type PageQuery, type Person } from '@laeretid/domain';
 import { listContracts } from '../contracts/queries';
 import type { Reading } from '../core';
-import { parseJson } from '../database';
-import { inBatches } from '../database';
+import { inBatches, parseJson } from '../database';
 import { getContractEvaluations } from '../evaluations/overview';
 import { listNotes, listVersions } from '../follow-up/queries';
 import { getPerson } from '../people/queries';
@@ -45,10 +44,11 @@ async function evaluationsOf(own: Reading, contracts: readonly { id: string }[])
   };
 }
 
-/** The caller's view decides: an administrator's adds the notes that are hidden from the apprentice. */
-async function notesOf(caller: Reading, person: Person, contracts: readonly { id: string }[]) {
+/** The caller's view decides: an administrator's adds the notes that are hidden from the apprentice, also on drafts. */
+async function notesOf(caller: Reading, person: Person) {
+  const contracts = caller.see('contracts').select('id as contractId').where('apprenticeId', '=', person.id);
   const filters =
-    person.role === 'apprentice' ? contracts.map(({ id }) => ({ contractId: id })) : [{ authorId: person.id }];
+    person.role === 'apprentice' ? await contracts.orderBy('startDate').execute() : [{ authorId: person.id }];
   const notes = [];
   for (const filter of filters) notes.push(...(await allPages((query) => listNotes(caller, { ...query, ...filter }))));
   const corrected = await inBatches(
@@ -83,7 +83,7 @@ export async function gatherData(caller: Reading, own: Reading, person: Person) 
       .execute(),
     contracts,
     ...(await evaluationsOf(own, contracts)),
-    ...(await notesOf(caller, person, contracts)),
+    ...(await notesOf(caller, person)),
     messages: (
       await own
         .see('messages')

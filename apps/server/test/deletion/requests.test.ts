@@ -8,9 +8,10 @@ import {
   peopleApi,
 } from '@laeretid/domain';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { writeNote } from '../follow-up/support';
 import { openOffice, password, startTestServer, type TestServer, type User } from '../support';
 import { startMailSink, type MailSink } from '../support/mail';
-import { dumpOf, erase, foundOnDisk } from './support';
+import { dumpOf, erase, exportOf, foundOnDisk } from './support';
 
 let server: TestServer;
 let sink: MailSink;
@@ -184,4 +185,13 @@ test('the erased address can be invited again, and inherits nothing', async () =
     expect((await again.call(list)).items).toEqual([]);
   await server.runDailyJob();
   expect((await again.call(accountsApi.me)).name).toBe('Emma Solberg');
+});
+
+test("the office's export of an apprentice holds the notes on a contract that was never activated", async () => {
+  const office = await openOffice(server);
+  const emma = await office.addApprentice();
+  await writeNote(office.admin, await office.addDraft(await office.addCompany(), emma), { text: 'Svakt intervju.' });
+
+  expect((await exportOf(office.admin, emma)).pdf).toContain('Svakt intervju.');
+  expect((await exportOf(emma, emma)).all).not.toContain('Svakt intervju.');
 });
