@@ -109,9 +109,16 @@ export async function contractToChange(
   return contract;
 }
 
+const hasNotes = async ({ see }: Writing, id: string): Promise<boolean> =>
+  Boolean(await see('notes').select('notes.id').where('notes.contractId', '=', id).limit(1).executeTakeFirst());
+
 export async function updateContract(context: Writing, id: string, edit: ContractEdit): Promise<Contract> {
   const before = await contractToChange(context, id, edit);
   let after = edited(before, edit);
+  // The notes would be shown to the other apprentice, and outlast the first one's erasure.
+  if (after.apprenticeId !== before.apprenticeId && (await hasNotes(context, id))) {
+    refuseField('apprenticeId', 'apprentice_fixed_by_notes');
+  }
   if (after.companyId !== before.companyId || after.apprenticeId !== before.apprenticeId) {
     after = { ...after, ...(await namesOfParties(context, after)), apprenticeDeleted: false };
   }
@@ -132,9 +139,7 @@ export async function updateContract(context: Writing, id: string, edit: Contrac
 export async function discardDraft(context: Writing, id: string): Promise<void> {
   const { db } = context;
   assertContractAllows(await getContract(context, id), 'discard');
-  if (await db.selectFrom('notes').select('id').where('contractId', '=', id).executeTakeFirst()) {
-    refuse('draft_has_notes');
-  }
+  if (await hasNotes(context, id)) refuse('draft_has_notes');
   // The daily job clears away files that no record holds.
   await db.updateTable('files').set({ holderKind: null, holderId: null }).where('holderId', '=', id).execute();
   await db.deleteFrom('history').where('contractId', '=', id).execute();

@@ -7,6 +7,7 @@ import {
   historyApi,
 } from '@laeretid/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { writeNote } from '../follow-up/support';
 import { fillAndSubmit, openOffice, sheetsOf, startTestServer, type TestOffice, type TestServer } from '../support';
 
 let server: TestServer;
@@ -204,4 +205,22 @@ test("a deleted apprentice's contract needs attention until it is ended", async 
   ]);
   await office.admin.call(api.complete, { id: contract.id, body: {} });
   expect((await office.admin.call(attentionApi.overview)).groups).toEqual([]);
+});
+
+test('a draft with notes keeps its apprentice, so that the notes never reach another', async () => {
+  const { admin } = office;
+  const [emma, jonas] = [await office.addApprentice(), await office.addApprentice('Jonas Berg')];
+  const { id, updatedAt } = await office.addDraft(await office.addCompany(), jonas);
+  const draft = await admin.call(api.update, { id, body: { updatedAt, apprenticeId: emma.id } });
+  await writeNote(admin, draft, { text: 'Emma har dysleksi.', visibleToApprentice: true });
+
+  const edit = (apprentice: { id: string }) => ({
+    id,
+    body: { updatedAt: draft.updatedAt, apprenticeId: apprentice.id, positionPct: 80 },
+  });
+  expect((await admin.refusal(api.update, edit(jonas))).fieldProblems).toEqual({
+    apprenticeId: { code: 'apprentice_fixed_by_notes' },
+  });
+  expect(await admin.call(api.update, edit(emma))).toMatchObject({ apprenticeId: emma.id, positionPct: 80 });
+  expect((await admin.refusal(api.discard, { id })).code).toBe('draft_has_notes');
 });

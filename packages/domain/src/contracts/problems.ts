@@ -45,6 +45,10 @@ export const contractProblems = {
     en: 'The draft has follow-up notes, so it is kept. Cancel the contract instead.',
     nb: 'Utkastet har oppfølgingsnotater og må beholdes. Hev kontrakten i stedet.',
   },
+  apprentice_fixed_by_notes: {
+    en: 'The draft has follow-up notes about this apprentice. Make a new contract for the other one.',
+    nb: 'Utkastet har oppfølgingsnotater om denne lærlingen. Lag en ny lærekontrakt for den andre.',
+  },
   same_company: { en: 'Choose another company than the present one.', nb: 'Velg en annen bedrift enn den nåværende.' },
   before_contract_start: { en: 'The contract starts on {date}.', nb: 'Lærekontrakten starter {date}.' },
   after_contract_end: { en: 'The contract ends on {date}.', nb: 'Lærekontrakten slutter {date}.' },
