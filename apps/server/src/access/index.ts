@@ -1,7 +1,7 @@
 // Who may see what. A read has no other way to the database, and a write finds the caller's records here.
 import type { Role } from '@laeretid/domain';
 import type { Compilable } from 'kysely';
-import { precompiled, type Db } from '../database';
+import { precompiled, type Db, type Values } from '../database';
 import type { Actor } from './actor';
 import { contractVisibility } from './contracts';
 import { deletionVisibility } from './deletion';
@@ -41,14 +41,32 @@ export function scopeFor(db: Db, actor: Actor): See {
   return see;
 }
 
-/** A `precompiled` query for one record, under the same rules. They branch on the role alone, so each role has its SQL. */
-export function precompiledLookUp<Row>(build: (see: See, id: string, role: Role) => Compilable<Row>) {
-  const run = precompiled(
-    (db, { recordId, ...ids }: Record<'recordId' | 'id' | 'officeId' | 'orgId', string>, role: Role) =>
-      build(scopeFor(db, { ...ids, role } as Actor), recordId, role),
-  );
-  return async (see: See, recordId: string): Promise<Row | undefined> => {
-    const { id, officeId, orgId, role } = see[origin].actor;
-    return (await run(see[origin].db, { recordId, id, officeId, orgId }, role))[0];
+/** All that decides what a query may see. */
+export interface Scope {
+  see: See;
+  actor: Pick<Actor, 'id' | 'role'>;
+}
+
+/** A `precompiled` query under the same rules. They branch on the role alone, so each role has its SQL. */
+export function precompiledRead<Given extends Values, Row>(build: (scope: Scope, values: Given) => Compilable<Row>) {
+  const forRole = (role: Role) =>
+    precompiled((db, values: Given & Record<'actorId' | 'actorOfficeId' | 'actorOrgId', string>) => {
+      const actor = { id: values.actorId, officeId: values.actorOfficeId, orgId: values.actorOrgId, role } as Actor;
+      return build({ see: scopeFor(db, actor), actor }, values);
+    });
+  const byRole = {
+    admin: forRole('admin'),
+    company_contact: forRole('company_contact'),
+    apprentice: forRole('apprentice'),
+  };
+
+  return ({ see }: Scope, values: Given): Promise<Row[]> => {
+    const { db, actor } = see[origin];
+    return byRole[actor.role](db, {
+      actorId: actor.id,
+      actorOfficeId: actor.officeId,
+      actorOrgId: actor.orgId,
+      ...values,
+    });
   };
 }

@@ -48,7 +48,7 @@ const findSignIn = precompiled((db, { signInId }: { signInId: string }) =>
 export async function actorOfToken({ database, clock }: Services, token: string | undefined): Promise<Actor> {
   if (!token) refuse('not_signed_in');
   const signInId = digest(token);
-  const [found] = await findSignIn(database.reader, { signInId }, '');
+  const [found] = await findSignIn(database.reader, { signInId });
   if (!found) return refuseToken(database.reader, token);
 
   const { startedAt, lastUsedAt, ...person } = found;

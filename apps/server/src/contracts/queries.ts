@@ -1,31 +1,32 @@
-import type { Contract, ContractFilter, Page, PageQuery } from '@laeretid/domain';
-import { precompiledLookUp } from '../access';
+import { defaultPageSize, type Contract, type ContractFilter, type Page, type PageQuery } from '@laeretid/domain';
+import { precompiledRead, type Scope } from '../access';
 import { notFound, type Reading } from '../core';
-import { containsText, fetchPage, parseJson, type JsonOf } from '../database';
+import { containsText, parseJson, selectPage, toPage, type JsonOf } from '../database';
 import { presentedContract } from './present';
 
-export const contractsWithNames = ({ see }: Pick<Reading, 'see'>) =>
+export const contractsWithNames = ({ see }: Scope) =>
   see('contracts')
     .innerJoin('persons as apprentice', 'apprentice.id', 'contracts.apprenticeId')
     .innerJoin('organisations as company', 'company.id', 'contracts.companyId');
 
-const lookUpContract = precompiledLookUp((see, id, role) =>
-  contractsWithNames({ see }).select(presentedContract[role]).where('contracts.id', '=', id),
+const lookUp = precompiledRead((scope, { id }: { id: string }) =>
+  contractsWithNames(scope).select(presentedContract[scope.actor.role]).where('contracts.id', '=', id),
 );
 
-export async function getContract(context: Reading, id: string): Promise<Contract> {
-  return parseJson(((await lookUpContract(context.see, id)) ?? notFound()).contract);
+export async function getContractJson(context: Reading, id: string): Promise<JsonOf<Contract>> {
+  const [row] = await lookUp(context, { id });
+  return row?.contract ?? notFound();
 }
+
+export const getContract = (context: Reading, id: string): Promise<Contract> =>
+  getContractJson(context, id).then(parseJson);
 
 export async function loadContracts({ actor }: Reading, contracts: ReturnType<typeof contractsWithNames>) {
   const rows = await contracts.select(presentedContract[actor.role]).execute();
   return rows.map(({ contract }) => parseJson(contract));
 }
 
-export function filteredContracts(
-  context: Reading,
-  { companyId, apprenticeId, status, trade, mine, q }: ContractFilter,
-) {
+export function filteredContracts(context: Scope, { companyId, apprenticeId, status, trade, mine, q }: ContractFilter) {
   let contracts = contractsWithNames(context);
   if (companyId) contracts = contracts.where('contracts.companyId', '=', companyId);
   if (apprenticeId) contracts = contracts.where('contracts.apprenticeId', '=', apprenticeId);
@@ -42,9 +43,23 @@ export const contractOrder = {
   'contracts.id': 'id',
 } as const;
 
-export function listContracts(context: Reading, query: ContractFilter & PageQuery): Promise<Page<JsonOf<Contract>>> {
-  const contracts = filteredContracts(context, query)
+function selectContracts(scope: Scope, query: ContractFilter & PageQuery) {
+  const contracts = filteredContracts(scope, query)
     .select(['contracts.sortKey', 'contracts.startDate', 'contracts.id'])
-    .select(presentedContract[context.actor.role]);
-  return fetchPage(contracts, { by: contractOrder }, query, ({ contract }) => contract);
+    .select(presentedContract[scope.actor.role]);
+  return selectPage(contracts, { by: contractOrder }, query);
+}
+
+const usualPage = precompiledRead((scope, filter: Omit<ContractFilter, 'q' | 'mine'>) =>
+  selectContracts(scope, { ...filter, limit: defaultPageSize }),
+);
+
+export async function listContracts(
+  context: Reading,
+  query: ContractFilter & PageQuery,
+): Promise<Page<JsonOf<Contract>>> {
+  const { q, mine, cursor, limit, ...filter } = query;
+  const isUsual = !q && !mine && !cursor && limit === defaultPageSize;
+  const rows = await (isUsual ? usualPage(context, filter) : selectContracts(context, query).execute());
+  return toPage(rows, { by: contractOrder }, query, ({ contract }) => contract);
 }

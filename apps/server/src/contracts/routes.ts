@@ -1,6 +1,6 @@
 import { attentionApi, contractPreviewsApi as previews, contractsApi } from '@laeretid/domain';
 import { offThread, reads, rehearses, writes, type Route } from '../core';
-import { encodePage } from '../database';
+import { Encoded, encodePage } from '../database';
 import {
   activateContract,
   cancelContract,
@@ -12,13 +12,13 @@ import {
 import { attentionOverview, listAttention } from './attention';
 import { createContract, discardDraft, updateContract } from './drafting';
 import { preview } from './preview';
-import { getContract, listContracts } from './queries';
+import { getContractJson, listContracts } from './queries';
 import { contractsSpreadsheet } from './spreadsheet';
 
 export const contractRoutes: Route[] = [
   reads(contractsApi.list, (context, { query }) => listContracts(context, query).then(encodePage)),
   offThread(reads(contractsApi.spreadsheet, (context, { query }) => contractsSpreadsheet(context, query))),
-  reads(contractsApi.get, (context, { id }) => getContract(context, id)),
+  reads(contractsApi.get, async (context, { id }) => new Encoded(await getContractJson(context, id))),
   writes(contractsApi.create, (context, { body }) => createContract(context, body)),
   writes(contractsApi.update, (context, { id, body }) => updateContract(context, id, body)),
   writes(contractsApi.discard, (context, { id }) => discardDraft(context, id).then(() => ({}))),

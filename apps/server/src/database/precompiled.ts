@@ -1,26 +1,27 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Db } from './engine';
 
-/**
- * For the few queries that run so often that building their SQL shows. `build` is called once for each `variant`,
- * with stand-ins for the values, so it may only hand them on as parameters and never look at them.
- */
-export function precompiled<Name extends string, Row, Variant extends string = string>(
-  build: (db: Db, values: Record<Name, string>, variant: Variant) => Compilable<Row>,
-) {
-  const byDb = new WeakMap<Db, Map<Variant, CompiledQuery<Row>>>();
-  const STAND_IN = '\0';
+export type Values = Record<string, string | undefined>;
 
-  return async (db: Db, values: Record<Name, string>, variant: Variant): Promise<Row[]> => {
-    const variants = byDb.get(db) ?? new Map<Variant, CompiledQuery<Row>>();
-    let query = variants.get(variant);
+const STAND_IN = '\0';
+
+/**
+ * For the few queries that run so often that building their SQL shows. `build` is called once for each set of values
+ * that are given, with stand-ins for them. So it may ask whether a value is there, but never what it is.
+ */
+export function precompiled<Given extends Values, Row>(build: (db: Db, values: Given) => Compilable<Row>) {
+  const byDb = new WeakMap<Db, Map<string, CompiledQuery<Row>>>();
+
+  return async (db: Db, values: Given): Promise<Row[]> => {
+    const names = Object.keys(values).filter((name) => values[name]);
+    const variants = byDb.get(db) ?? new Map<string, CompiledQuery<Row>>();
+    let query = variants.get(names.join());
     if (!query) {
-      const standIns = Object.fromEntries(Object.keys(values).map((name) => [name, STAND_IN + name]));
-      query = build(db, standIns as Record<Name, string>, variant).compile();
-      byDb.set(db, variants.set(variant, query));
+      query = build(db, Object.fromEntries(names.map((name) => [name, STAND_IN + name])) as Given).compile();
+      byDb.set(db, variants.set(names.join(), query));
     }
     const parameters = query.parameters.map((parameter) =>
-      typeof parameter === 'string' && parameter.startsWith(STAND_IN) ? values[parameter.slice(1) as Name] : parameter,
+      typeof parameter === 'string' && parameter.startsWith(STAND_IN) ? values[parameter.slice(1)] : parameter,
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };

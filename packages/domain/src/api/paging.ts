@@ -8,8 +8,10 @@ export interface Page<T> {
 export const pageOf = <T extends z.ZodType>(item: T) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
+export const defaultPageSize = 50;
+
 export const pageQuery = z.object({
-  limit: z.coerce.number<number>().int().min(1).max(500).default(50),
+  limit: z.coerce.number<number>().int().min(1).max(500).default(defaultPageSize),
   cursor: z.string().max(4_000).optional(),
 });
 
