@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import {
-  grantActionDay,
+  dayOfAction,
   oreToNok,
   refuse,
   sumOf,
@@ -80,7 +80,7 @@ async function repeatedClaim(context: Writing, fingerprint: string): Promise<Gra
 export async function createClaim(context: Writing, input: ClaimInput): Promise<GrantClaim> {
   const { db, see, officeId } = context;
   const { from, to, county = null, scheme = null, companyId = null, fingerprint } = input;
-  const date = grantActionDay(input.date, context.today);
+  const date = dayOfAction(input.date, context.today);
   if (companyId)
     await see('all_organisations').select('id').where('id', '=', companyId).executeTakeFirstOrThrow(notFound);
 

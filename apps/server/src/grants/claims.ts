@@ -1,6 +1,6 @@
 import {
   changesBetween,
-  grantActionDay,
+  dayOfAction,
   oreToNok,
   refuse,
   sumOf,
@@ -91,7 +91,7 @@ export async function recordClaimStep(
 
 export async function payClaim(context: Writing, id: string, { date }: Dated): Promise<GrantClaim> {
   const claim = await getClaim(context, id);
-  const paidAt = grantActionDay(date, context.today);
+  const paidAt = dayOfAction(date, context.today);
   if ((await recordClaimStep(context, claim, 'grant_paid', paidAt)) === 0) refuse('claim_is_answered');
   await context.db
     .updateTable('grantPeriods')

@@ -1,7 +1,7 @@
 import {
   assertGrantAction,
   changesBetween,
-  grantActionDay,
+  dayOfAction,
   nokToOre,
   refuse,
   type Dated,
@@ -68,7 +68,7 @@ async function changePeriod(
 
 export async function claimPeriod(context: Writing, id: string, { date }: Dated): Promise<GrantPeriod> {
   const period = await findFor('claim', context, id);
-  const claimedAt = grantActionDay(date, context.today);
+  const claimedAt = dayOfAction(date, context.today);
   const event = { action: 'grant_claimed', facts: { grantDate: claimedAt } } as const;
   return changePeriod(context, period, { status: 'claimed', claimedAt }, event);
 }
@@ -79,7 +79,7 @@ export async function payPeriod(
   { date, receivedNok }: Dated & { receivedNok?: Nok | null },
 ): Promise<GrantPeriod> {
   const period = await findFor('pay', context, id);
-  const paidAt = grantActionDay(date, context.today);
+  const paidAt = dayOfAction(date, context.today);
   const receivedOre = receivedNok ? nokToOre(receivedNok) : period.amountOre;
   const event = { action: 'grant_paid', facts: { grantReceived: nokOrNull(receivedOre), grantDate: paidAt } } as const;
   return changePeriod(context, period, { status: 'paid', paidAt, receivedOre }, event);
@@ -93,7 +93,7 @@ export async function rejectPeriod(
   const period = await findFor('reject', context, id);
   const event = {
     action: 'grant_rejected',
-    facts: { grantDate: grantActionDay(date, context.today) },
+    facts: { grantDate: dayOfAction(date, context.today) },
     reason,
   } as const;
   return changePeriod(context, period, { status: 'rejected', rejectReason: reason }, event);

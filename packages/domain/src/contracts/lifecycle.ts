@@ -34,7 +34,8 @@ export function assertContractAllows(contract: Contract, action: ContractAction)
   if (!allowsContractAction(contract.status, action)) refuse(`cannot_${action}`);
 }
 
-function dayOfAction(date: IsoDate | null | undefined, today: IsoDate): IsoDate {
+/** The day of an action on a contract or a grant: today unless given, and never in the future. */
+export function dayOfAction(date: IsoDate | null | undefined, today: IsoDate): IsoDate {
   if (date && date > today) refuseField('date', 'date_in_future');
   return date ?? today;
 }

@@ -42,8 +42,12 @@ const lastDayAfter = (startDate: IsoDate, months: number) => addDays(addMonths(s
 export const suggestEndDate = (startDate: IsoDate, priorCreditMonths = 0): IsoDate =>
   lastDayAfter(startDate, Math.max(1, USUAL_LENGTH_MONTHS - priorCreditMonths));
 
+/** With no trial period, the trial ends on the start date. */
+export const trialEndAfter = (startDate: IsoDate, months: number): IsoDate =>
+  months === 0 ? startDate : lastDayAfter(startDate, months);
+
 export const suggestTrialEndDate = (startDate: IsoDate, endDate: IsoDate): IsoDate =>
-  earlierOf(lastDayAfter(startDate, USUAL_TRIAL_MONTHS), endDate);
+  earlierOf(trialEndAfter(startDate, USUAL_TRIAL_MONTHS), endDate);
 
 export const daysAway = ({ firstDayAway, firstDayBack }: ContractBreak): number =>
   firstDayBack ? daysBetween(firstDayAway, firstDayBack) : 0;

@@ -1,7 +1,6 @@
-import type { IsoDate } from '../dates';
 import type { Language, Phrase } from '../language';
 import type { Ore } from '../money';
-import { refuse, refuseField } from '../problems';
+import { refuse } from '../problems';
 
 export const grantStatuses = ['expected', 'claimed', 'paid', 'rejected'] as const;
 export type GrantStatus = (typeof grantStatuses)[number];
@@ -52,10 +51,4 @@ export function assertGrantAction(period: GrantStanding & { amountOre: Ore | nul
   if (period.uncovered) refuse('grant_has_no_days');
   if (!allowsGrantAction(period, action)) refuse(`grant_cannot_${action}`);
   if (period.amountOre === null) refuse('grant_has_no_rate');
-}
-
-/** The day of a claim or a payment: today unless given, and never in the future. */
-export function grantActionDay(date: IsoDate | null | undefined, today: IsoDate): IsoDate {
-  if (date && date > today) refuseField('date', 'date_in_future');
-  return date ?? today;
 }

@@ -1,5 +1,5 @@
 // Turns what a spreadsheet holds into what a form takes. The forms' own schemas then judge it.
-import { addDays, addMonths, formatDate, isIsoDate, parseTypedDate, toIsoDate, type IsoDate } from '../dates';
+import { formatDate, isIsoDate, parseTypedDate, toIsoDate, type IsoDate } from '../dates';
 import { monthNames } from '../grants/months';
 import type { Problem } from '../problems';
 import type { SheetCell } from './sheet';
@@ -99,9 +99,6 @@ export function monthsIn(text: string): number | null {
   const months = decimalIn(amount) * (years ? 12 : 1);
   return Number.isInteger(months) ? months : null;
 }
-
-export const trialEndAfter = (startDate: IsoDate, months: number): IsoDate =>
-  months === 0 ? startDate : addDays(addMonths(startDate, months), -1);
 
 /** The digits of a phone or organisation number, without the separators and decimals of a number format. */
 export function readDigitsCell(text: string): string {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { limits } from '../api';
 import { companiesApi } from '../companies';
-import { contractDateProblems, contractFields, suggestTrialEndDate } from '../contracts';
-import type { IsoDate } from '../dates';
+import { contractDateProblems, contractFields, suggestTrialEndDate, trialEndAfter } from '../contracts';
+import { yearOf, type IsoDate } from '../dates';
 import { peopleApi } from '../people';
 import { problemOfIssue, type Problem } from '../problems';
 import {
@@ -14,7 +14,6 @@ import {
   readDateCell,
   readDigitsCell,
   readPercentageCell,
-  trialEndAfter,
   type DateOrder,
 } from './cells';
 import { importColumns, type ImportColumn } from './columns';
@@ -67,7 +66,7 @@ type Texts = Record<ImportColumn, string>;
 function readValues(texts: Texts, today: IsoDate, order: DateOrder | null) {
   const values: Record<string, unknown> = {};
   const problems = new Map<ImportColumn, Problem>();
-  const year = Number(today.slice(0, 4));
+  const year = yearOf(today);
   const date = (text: string, yearsAhead = 2 * limits.contractYears) =>
     readDateCell(text, { order, latestYear: year + yearsAhead });
 
