@@ -1,6 +1,6 @@
 import { refuse, type accountsApi, type SignedIn } from '@laeretid/domain';
 import { changeOffice, newId, surroundings, type Input, type Services } from '../core';
-import { createOffice } from '../offices/create';
+import { createOffice, hasAnyOffice } from '../offices/create';
 import { issueCode, liveCode } from './codes';
 import { join } from './invites';
 import { acceptNewPassword } from './new-password';
@@ -10,7 +10,7 @@ import { throttled } from './throttle';
 /** The one-time link that sets up an empty installation, or null once it has an office. */
 export function issueSetupLink(services: Services): Promise<string | null> {
   return services.database.transaction('setup', async (db) => {
-    if (await db.selectFrom('offices').select('id').limit(1).executeTakeFirst()) return null;
+    if (await hasAnyOffice(db)) return null;
     return (await issueCode({ ...surroundings(services), db }, 'setup', null)).url;
   });
 }

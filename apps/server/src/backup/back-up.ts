@@ -3,7 +3,7 @@ import type { Services } from '../core';
 import type { Database, Db, Tables } from '../database';
 import { appliedMigrations } from '../database/migrate';
 import { migrations } from '../database/tables';
-import { ledgerFile, readLedger, type LedgerEntry } from '../deletion/ledger';
+import { ledgerEntriesAmong, ledgerFile, ledgerLine, readLedger, type LedgerEntry } from '../deletion/ledger';
 import { writeArchive, type Entry } from './archive';
 import { filePath, FORMAT, jsonEntry, LEDGER, MANIFEST, rowsPath, tablesOf, type Manifest } from './contents';
 import { ledgerBeside, writeLedgerCopy } from './ledger-copy';
@@ -76,14 +76,13 @@ async function* fileEntries({ database, files }: Services, ids: string[], report
 /** An erasure is a chore until its line is in the ledger, so reading in this order misses none. */
 async function knownErasures({ database, settings }: Services): Promise<LedgerEntry[]> {
   const chores = await database.reader.selectFrom('erasure_chores').selectAll().execute();
-  const pending = chores.filter((chore): chore is LedgerEntry => chore.kind !== 'file');
-  return [...(await readLedger(ledgerFile(settings.dataDir))), ...pending];
+  return [...(await readLedger(ledgerFile(settings.dataDir))), ...ledgerEntriesAmong(chores)];
 }
 
 async function* allEntries(services: Services, report: BackupReport): AsyncGenerator<Entry> {
   const fileIds = yield* databaseEntries(services, report);
   yield* fileEntries(services, fileIds, report);
-  const lines = (await knownErasures(services)).map(({ kind, id }) => `${kind} ${id}\n`);
+  const lines = (await knownErasures(services)).map(ledgerLine);
   yield { path: LEDGER, bytes: Buffer.from(lines.join('')) };
 }
 

@@ -6,6 +6,7 @@ import { applyMigrations } from '../database/migrate';
 import { migrations } from '../database/tables';
 import { erasableText, eraseAgain } from '../deletion/finish';
 import { ledgerFile, mergeIntoLedger } from '../deletion/ledger';
+import { hasAnyOffice } from '../offices/create';
 import { readArchive } from './archive';
 import type { CheckedBackup } from './check';
 import { fileOfPath, tableOfPath, tablesOf, textOf } from './contents';
@@ -39,15 +40,15 @@ async function removeUnknownFiles({ database, files }: Services): Promise<void> 
 export async function restore(services: Services, backup: CheckedBackup, { replace }: { replace: boolean }) {
   const { database, settings } = services;
   const hadData = await database.transaction('migrations', async (db) => {
-    const office = await db.selectFrom('offices').select('id').limit(1).executeTakeFirst();
-    if (office && !replace) throw new OperatorError('This installation has data. Add --replace to overwrite it.');
+    const hasOffice = await hasAnyOffice(db);
+    if (hasOffice && !replace) throw new OperatorError('This installation has data. Add --replace to overwrite it.');
     await remakeTables(services, db, backup);
     await load(services, db, backup.file);
     await applyMigrations(database, db, migrations);
     await db.deleteFrom('sign_ins').execute();
     await db.deleteFrom('codes').where('purpose', '!=', 'invite').execute();
     await mergeIntoLedger(ledgerFile(settings.dataDir), backup.erasures);
-    return Boolean(office);
+    return hasOffice;
   });
   await database.withholdStatistics(erasableText);
   if (hadData) {

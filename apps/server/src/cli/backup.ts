@@ -4,6 +4,7 @@ import { backUp } from '../backup/back-up';
 import { ledgerBeside } from '../backup/ledger-copy';
 import { OperatorError } from '../core/operator-error';
 import { sqliteFile } from '../database';
+import { hasAnyOffice } from '../offices/create';
 import { blame } from './installation';
 import { onlyFile, withInstallation } from './support';
 
@@ -14,7 +15,7 @@ export async function run(args: string[]): Promise<void> {
     if (file === ledgerBeside(file) || file.startsWith(sqliteFile(settings.dataDir)))
       throw new OperatorError(`Læretid uses the name ${basename(file)} itself. Choose another.`);
     // A scheduled backup that lacks the server's settings must not pass for a good one.
-    if (!(await database.reader.selectFrom('offices').select('id').limit(1).executeTakeFirst()))
+    if (!(await hasAnyOffice(database.reader)))
       throw new OperatorError('There is no office to back up. Give DATA_DIR and DATABASE_URL as the server has them.');
 
     const { rows, files, lostFiles } = await backUp(services, file).catch(blame(`${file} could not be written`));

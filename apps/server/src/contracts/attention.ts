@@ -17,6 +17,7 @@ import { visibleCompanies } from '../companies/queries';
 import type { Reading } from '../core';
 import { countRows, fetchPage, isAnyOf } from '../database';
 import { filteredEvaluations } from '../evaluations/queries';
+import { personCanSignIn } from '../people/conditions';
 import { contractRuns } from './conditions';
 
 /** Counting needs no names, so a large group is joined to them only for the page that is shown. */
@@ -78,8 +79,7 @@ function noContact(context: Reading): Source {
           selectFrom('persons')
             .select('persons.orgId')
             .whereRef('persons.orgId', '=', 'organisations.id')
-            .where('persons.status', '=', 'active')
-            .where('persons.deactivatedAt', 'is', null),
+            .where(personCanSignIn),
         ),
       ),
     )

@@ -2,7 +2,7 @@ import { dataInventory, dataKinds, declaredColumns } from '@laeretid/domain';
 import { changeOffice, type Services } from '../core';
 import { groupBy, inBatches } from '../database';
 import { erasableColumns, erasePerson, purgeContracts } from './erase';
-import { ledgerFile, mergeIntoLedger, readLedger, type LedgerEntry } from './ledger';
+import { ledgerEntriesAmong, ledgerFile, mergeIntoLedger, readLedger, type LedgerEntry } from './ledger';
 import { Tally } from './tally';
 
 /** The columns whose values an erasure takes away, by table. */
@@ -25,8 +25,7 @@ export async function finishErasures({ database, files, settings }: Services): P
   const chores = await database.reader.selectFrom('erasure_chores').selectAll().execute();
   if (chores.length === 0) return;
 
-  const entries = chores.filter((chore): chore is LedgerEntry => chore.kind !== 'file');
-  if (database.durable) await mergeIntoLedger(ledgerFile(settings.dataDir), entries);
+  if (database.durable) await mergeIntoLedger(ledgerFile(settings.dataDir), ledgerEntriesAmong(chores));
   for (const { kind, id } of chores) if (kind === 'file') await files.remove(id);
   await database.scrub(Object.keys(erasableText));
 

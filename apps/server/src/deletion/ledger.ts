@@ -1,6 +1,7 @@
 // The ledger of erasures: ids alone, in a file apart from the database, so that a restored backup can be erased again.
 import { open, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { ErasureChore } from './tables';
 
 export interface LedgerEntry {
   /** An erased person, or a purged contract. */
@@ -8,9 +9,13 @@ export interface LedgerEntry {
   id: string;
 }
 
+/** The chores that are lines for the ledger. */
+export const ledgerEntriesAmong = (chores: readonly ErasureChore[]): LedgerEntry[] =>
+  chores.filter((chore): chore is LedgerEntry => chore.kind !== 'file');
+
 export const ledgerFile = (dataDir: string): string => join(dataDir, 'erasures.ledger');
 
-const lineOf = ({ kind, id }: LedgerEntry) => `${kind} ${id}\n`;
+export const ledgerLine = ({ kind, id }: LedgerEntry) => `${kind} ${id}\n`;
 
 /** A line that a power cut left unfinished is skipped. Its chore is still in the database, and writes it again. */
 export const parseLedger = (text: string): LedgerEntry[] =>
@@ -26,8 +31,8 @@ export async function readLedger(file: string): Promise<LedgerEntry[]> {
 
 /** Adds the entries that the file lacks, making it if need be, and resolves once they are on disk. */
 export async function mergeIntoLedger(file: string, entries: readonly LedgerEntry[]): Promise<void> {
-  const known = new Set((await readLedger(file)).map(lineOf));
-  const lines = [...new Set(entries.map(lineOf))].filter((line) => !known.has(line));
+  const known = new Set((await readLedger(file)).map(ledgerLine));
+  const lines = [...new Set(entries.map(ledgerLine))].filter((line) => !known.has(line));
   const ledger = await open(file, 'a', 0o600);
   try {
     await ledger.appendFile(lines.join(''));

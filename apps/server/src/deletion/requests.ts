@@ -1,10 +1,10 @@
 import {
+  noticeKinds,
   refuse,
   refuseField,
   rightToComplain,
   type deletionApi,
   type DeletionRequest,
-  type Phrase,
 } from '@laeretid/domain';
 import { newId, type Input, type Writing } from '../core';
 import { recordHistory } from '../history/record';
@@ -60,11 +60,6 @@ export async function withdrawRequest(context: Writing, id: string): Promise<voi
   await recordHistory(context, [{ action: 'deletion_withdrawn', personId }]);
 }
 
-const declined: Phrase = {
-  en: 'Your deletion request was declined',
-  nb: 'Anmodningen din om sletting er avslått',
-};
-
 export async function declineRequest(context: Writing, id: string, reason: string): Promise<DeletionRequest> {
   const { db, actor, now } = context;
   const person = await getPerson(context, (await getPendingRequest(context, id)).personId);
@@ -77,7 +72,7 @@ export async function declineRequest(context: Writing, id: string, reason: strin
   await notify(context, [{ kind: 'deletion_declined', recordId: id, occasion: '', to: [person.id] }]);
   if (person.status !== 'active' || person.deactivatedAt) {
     // They cannot sign in to read the reason, so this e-mail carries it.
-    const subject = declined[person.language];
+    const subject = noticeKinds.deletion_declined[person.language];
     const body = `${subject}:\n\n${reason}\n\n${rightToComplain[person.language]}\n`;
     await queueMail(context, [{ personId: person.id, subject, body }]);
   }

@@ -1,7 +1,11 @@
 import { officeDefaults, refuseField, type Person } from '@laeretid/domain';
 import type { Change } from '../core';
-import { nameColumns } from '../database';
+import { nameColumns, type Db } from '../database';
 import { addPeople } from '../people/changes';
+
+/** False for an empty installation. */
+export const hasAnyOffice = async (db: Db): Promise<boolean> =>
+  Boolean(await db.selectFrom('offices').select('id').limit(1).executeTakeFirst());
 
 /** Makes the office of this change, and its first administrator, who is returned. */
 export async function createOffice(

@@ -2,6 +2,7 @@ import { hasLostAccess, nextUpdatedAt, refuse, type Person } from '@laeretid/dom
 import { revokeAccess } from '../accounts/sign-ins';
 import type { Change, Writing } from '../core';
 import { recordHistory } from '../history/record';
+import { personCanSignIn } from './conditions';
 import { getPerson } from './queries';
 
 export async function assertNotLastAdministrator(
@@ -14,8 +15,7 @@ export async function assertNotLastAdministrator(
     .select('id')
     .where('officeId', '=', officeId)
     .where('role', '=', 'admin')
-    .where('status', '=', 'active')
-    .where('deactivatedAt', 'is', null)
+    .where(personCanSignIn)
     .where('id', '!=', person.id)
     .executeTakeFirst();
   if (!another) refuse('last_administrator');
