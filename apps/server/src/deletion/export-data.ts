@@ -1,9 +1,10 @@
-import { fileIdOf, fileUrlOf, refuse, type NoticeKind, type Page, type PageQuery, type Person } from '@laeretid/domain';
+import { fileIdOf, fileUrlOf, refuse, type Page, type PageQuery, type Person } from '@laeretid/domain';
 import { listContracts } from '../contracts/queries';
 import type { Reading } from '../core';
 import { inBatches, parseJson } from '../database';
 import { getContractEvaluations } from '../evaluations/overview';
 import { listNotes, listVersions } from '../follow-up/queries';
+import { mutedNoticesOf } from '../notices/muting';
 import { getPerson } from '../people/queries';
 import { listRequests } from './queries';
 
@@ -66,16 +67,11 @@ async function notesOf(caller: Reading, person: Person) {
 /** `own` reads as the person would, and `caller` as whoever asked for the export. */
 export async function gatherData(caller: Reading, own: Reading, person: Person) {
   const { id, email, role } = person;
-  const { mutedNotices } = await caller
-    .see('persons')
-    .select('mutedNotices')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
   const contracts = role === 'apprentice' ? (await allPages((query) => listContracts(own, query))).map(parseJson) : [];
   return {
     exportedAt: caller.now,
     person,
-    mutedNotices: JSON.parse(mutedNotices) as NoticeKind[],
+    mutedNotices: await mutedNoticesOf(caller, id),
     contactFor: await caller
       .see('all_organisations')
       .select(['name', 'contactName', 'contactEmail'])

@@ -134,7 +134,7 @@ export const peopleOnContract = ({ see }: Reading, { officeId, companyId, appren
       ]),
     );
 
-export async function listPeople(
+export async function listFollowUpPeople(
   context: Reading,
   contractId: string,
   query: PageQuery,

@@ -3,7 +3,7 @@ import { offThread, reads, writes, type Route } from '../core';
 import { correctNote, createNote, withdrawNote } from './changes';
 import { listOwnNextSteps, tickOffStep } from './next-steps';
 import { logPdf } from './pdf';
-import { getNote, listNotes, listPeople, listVersions } from './queries';
+import { getNote, listFollowUpPeople, listNotes, listVersions } from './queries';
 import { listStandings } from './standings';
 
 export const followUpRoutes: Route[] = [
@@ -17,5 +17,5 @@ export const followUpRoutes: Route[] = [
   reads(followUpApi.nextSteps, (context, { query }) => listOwnNextSteps(context, query)),
   reads(followUpApi.standings, (context, { query }) => listStandings(context, query)),
   offThread(reads(followUpApi.pdf, (context, { id }) => logPdf(context, id))),
-  reads(followUpApi.people, (context, { id, query }) => listPeople(context, id, query)),
+  reads(followUpApi.people, (context, { id, query }) => listFollowUpPeople(context, id, query)),
 ];

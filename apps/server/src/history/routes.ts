@@ -1,54 +1,5 @@
-import { historyApi, historyFields, type HistoryChange, type HistoryEntry } from '@laeretid/domain';
-import { reads, type Reading, type Route } from '../core';
-import { fetchPage, inBatches } from '../database';
+import { historyApi } from '@laeretid/domain';
+import { reads, type Route } from '../core';
+import { listHistory } from './queries';
 
-const namesSomeone = ({ field }: HistoryChange) => ['person', 'company'].includes(historyFields[field].kind);
-
-async function withNames({ see }: Reading, entries: HistoryEntry[]): Promise<HistoryEntry[]> {
-  const values = entries.flatMap(({ changes }) => changes.filter(namesSomeone)).flatMap(({ from, to }) => [from, to]);
-  const found = await inBatches([...new Set(values.filter((value) => typeof value === 'string'))], (ids) =>
-    see('persons')
-      .select(['persons.id', 'persons.name'])
-      .where('persons.id', 'in', ids)
-      .unionAll(
-        see('all_organisations')
-          .select(['organisations.id', 'organisations.name'])
-          .where('organisations.id', 'in', ids),
-      )
-      .execute(),
-  );
-  const nameOf = (value: HistoryChange['from']) => found.find(({ id }) => id === value)?.name ?? null;
-  return entries.map((entry) => ({
-    ...entry,
-    changes: entry.changes.map((change) =>
-      namesSomeone(change) ? { ...change, from: nameOf(change.from), to: nameOf(change.to) } : change,
-    ),
-  }));
-}
-
-export const historyRoutes: Route[] = [
-  reads(historyApi.list, async (context, { query }) => {
-    let entries = context
-      .see('history')
-      .leftJoin('persons as actor', 'actor.id', 'history.actorId')
-      .select([
-        'history.id',
-        'contractId',
-        'personId',
-        'recordId',
-        'action',
-        'actorId',
-        'actor.name as actorName',
-        'changes',
-        'reason',
-        'at',
-      ]);
-    if (query.contractId) entries = entries.where('contractId', '=', query.contractId);
-    if (query.personId) entries = entries.where('personId', '=', query.personId);
-    const page = await fetchPage(entries, { by: { 'history.id': 'id' }, direction: 'desc' }, query, (row) => ({
-      ...row,
-      changes: JSON.parse(row.changes) as HistoryChange[],
-    }));
-    return { ...page, items: await withNames(context, page.items) };
-  }),
-];
+export const historyRoutes: Route[] = [reads(historyApi.list, (context, { query }) => listHistory(context, query))];
