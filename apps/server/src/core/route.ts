@@ -65,7 +65,7 @@ class Rehearsed extends Error {
 }
 
 /** Runs `work` for real and rolls it back, so that a preview cannot differ from the change. */
-export function rehearseAs<T>(services: Services, actor: Actor, work: (context: Writing) => Promise<T>): Promise<T> {
+function rehearseAs<T>(services: Services, actor: Actor, work: (context: Writing) => Promise<T>): Promise<T> {
   return writeAs<T>(services, actor, async (context) => {
     throw new Rehearsed(await work(context));
   }).catch((error: unknown) => {

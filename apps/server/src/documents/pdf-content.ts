@@ -31,6 +31,5 @@ export interface Pdf {
   language: Language;
   /** Printed at the foot of each page. */
   madeOn: IsoDate;
-  landscape?: boolean;
   blocks: PdfBlock[];
 }

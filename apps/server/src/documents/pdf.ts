@@ -151,7 +151,6 @@ function writeFooters(doc: Doc, { title, language, madeOn }: Pdf): void {
 export function writePdf(pdf: Pdf): Promise<Buffer> {
   const doc = new PdfDocument({
     size: 'A4',
-    layout: pdf.landscape ? 'landscape' : 'portrait',
     margin: MARGIN,
     bufferPages: true,
     lang: pdf.language,

@@ -10,10 +10,8 @@ export interface FileStore {
   ids(): Promise<string[]>;
 }
 
-export const filesFolder = (dataDir: string): string => join(dataDir, 'files');
-
 export async function diskFileStore(dataDir: string): Promise<FileStore> {
-  const folder = filesFolder(dataDir);
+  const folder = join(dataDir, 'files');
   await mkdir(folder, { recursive: true, mode: 0o700 });
   return {
     write: (id, bytes) => writeFile(join(folder, id), bytes, { mode: 0o600, flush: true }),

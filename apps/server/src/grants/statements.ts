@@ -45,8 +45,6 @@ export async function loadStatementRows(context: Reading, months: MonthRange, co
   return withSplits(context, rows);
 }
 
-export type StatementRow = Awaited<ReturnType<typeof loadStatementRows>>[number];
-
 export const lacksShare = ({ status, split }: SplitPeriod): boolean => status === 'paid' && !split;
 
 export function statementSums(rows: SplitPeriod[]): Omit<GrantStatement, 'id' | 'companyName'> {

@@ -62,7 +62,7 @@ export async function addAndInvite(context: Writing, input: PersonInput) {
   return { ...person, invite: await invitePerson(context, person) };
 }
 
-export function assertHasAccess(person: Pick<Person, 'status' | 'deactivatedAt'>): void {
+function assertHasAccess(person: Pick<Person, 'status' | 'deactivatedAt'>): void {
   if (person.status === 'deleted') refuse('person_deleted');
   if (person.deactivatedAt) refuse('person_deactivated');
 }

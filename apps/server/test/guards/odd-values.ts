@@ -1,7 +1,7 @@
 import type { Scene } from './scene';
 
 /** JSON that `JSON.stringify` cannot write. */
-export class RawJson {
+class RawJson {
   constructor(readonly text: string) {}
 }
 

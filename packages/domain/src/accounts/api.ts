@@ -3,7 +3,7 @@ import { defineEndpoints, fields, limits, roles } from '../api';
 import { orgNumberField } from '../companies';
 import { personSchema } from '../people';
 
-export const newPasswordField = fields.text(limits.passwordMax).min(limits.passwordMin);
+const newPasswordField = fields.text(limits.passwordMax).min(limits.passwordMin);
 
 const codeField = fields.requiredText(500);
 

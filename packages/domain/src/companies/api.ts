@@ -8,7 +8,7 @@ export const orgNumberField = z
   .overwrite(normaliseOrgNumber)
   .refine(isOrgNumber, fields.reports('invalid_org_number'));
 
-export const organisationSchema = z.object({
+const organisationSchema = z.object({
   id: z.string(),
   kind: z.enum(['office', 'company']),
   name: z.string(),

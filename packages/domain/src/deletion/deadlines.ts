@@ -7,7 +7,7 @@ export const answeredInTime = (request: { dueDate: IsoDate; decidedAt: string })
   dayInOslo(request.decidedAt) <= request.dueDate;
 
 /** Administrators are reminded this many days before an answer is due. */
-export const answerReminderDays = [1, 7] as const;
+const answerReminderDays = [1, 7] as const;
 
 /** The latest reminder that has fallen due, if any. */
 export const answerReminder = (dueDate: IsoDate, today: IsoDate): number | undefined =>

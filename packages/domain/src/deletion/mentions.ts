@@ -6,7 +6,7 @@ export interface Identifiers {
   phone?: string | null;
 }
 
-export const removedDetail = '[deleted]';
+const removedDetail = '[deleted]';
 
 const escaped = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 

@@ -16,7 +16,7 @@ export const grantStatusWords: Record<GrantStatus, Phrase> = {
 export const uncoveredCauses = ['suspended', 'cancelled', 'completed', 'overlap'] as const;
 export type UncoveredCause = (typeof uncoveredCauses)[number];
 
-export const uncoveredWords: Record<UncoveredCause, Phrase> = {
+const uncoveredWords: Record<UncoveredCause, Phrase> = {
   suspended: { en: 'contract suspended', nb: 'lærekontrakten er i avbrudd' },
   cancelled: { en: 'contract cancelled', nb: 'lærekontrakten er hevet' },
   completed: { en: 'contract completed', nb: 'lærekontrakten er fullført' },

@@ -28,7 +28,7 @@ const personListingSchema = personSchema.extend({
 });
 export type PersonListing = z.output<typeof personListingSchema>;
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
   code: z.string(),
   url: z.string(),
   /** True when an e-mail is on its way. Otherwise the administrator hands the link over. */
