@@ -2,7 +2,7 @@ import { fileIdOf, filesApi, limits } from '@laeretid/domain';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { newId } from '../src/core';
-import { openOffice, startTestServer, type TestOffice, type TestServer } from './support';
+import { blankPicture, openOffice, startTestServer, type TestOffice, type TestServer } from './support';
 
 let server: TestServer;
 let office: TestOffice;
@@ -13,12 +13,11 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const pdf = '%PDF-1.4\n%%EOF';
-const blank = (width: number, height: number) => sharp({ create: { width, height, channels: 3, background: 'red' } });
 const upload = async (bytes: Uint8Array | string) =>
   (await office.admin.call(filesApi.upload, { file: { name: 'fil.txt', bytes } })).url;
 
 test('a photo is turned upright and loses its location', async () => {
-  const photo = blank(40, 20)
+  const photo = blankPicture(40, 20)
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '60/1 23/1 0/1' } })
     .withMetadata({ orientation: 6 });
   const stored = await office.admin.call(filesApi.get, { id: fileIdOf(await upload(await photo.jpeg().toBuffer())) });
@@ -27,7 +26,7 @@ test('a photo is turned upright and loses its location', async () => {
 });
 
 test('the content decides what is refused', async () => {
-  const huge = await blank(8, 8).jpeg().toBuffer();
+  const huge = await blankPicture(8, 8).jpeg().toBuffer();
   huge.fill(0x40, huge.indexOf('ffc0', 0, 'hex') + 5, huge.indexOf('ffc0', 0, 'hex') + 9);
   const cases: [Uint8Array | string, number, string][] = [
     ['<svg xmlns="http://www.w3.org/2000/svg"/>', 415, 'file_type_refused'],

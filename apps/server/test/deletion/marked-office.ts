@@ -11,8 +11,7 @@ import {
   threadsApi,
   type Role,
 } from '@laeretid/domain';
-import sharp from 'sharp';
-import { allRatings, newOrgNumber, type TestOffice, type User } from '../support';
+import { allRatings, blankPicture, newOrgNumber, type TestOffice, type User } from '../support';
 import { uploadPdf } from './support';
 
 /** Marks text that must go when this role's person is erased. */
@@ -68,9 +67,7 @@ async function writeAsEach(people: Record<Role, User>, contractId: string, appro
   const thread = await people.admin.call(threadsApi.create, {
     body: { subject: `About ${everyone}`, participantIds: [people.apprentice.id, people.company_contact.id] },
   });
-  const picture = await sharp({ create: { width: 4, height: 4, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
+  const picture = await blankPicture().png().toBuffer();
   for (const [role, user] of Object.entries(people) as [Role, User][]) {
     const attach = (what: string) => uploadPdf(user, `${own.apprentice} ${everyone}`, `${own.apprentice} ${what}`);
     const nextStep = { text: aboutHer('step'), date: '2026-04-01', responsibleId: user.id };

@@ -6,10 +6,9 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { accountsApi, filesApi, importsApi } from '@laeretid/domain';
 import { zipSync } from 'fflate';
-import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { csvOf, newRow } from '../imports/files';
-import { builtFolder, Client, emptyInstallation, newEmail, newOrgNumber, password } from '../support';
+import { blankPicture, builtFolder, Client, emptyInstallation, newEmail, newOrgNumber, password } from '../support';
 
 const MIB = 2 ** 20;
 const HEAP_CAP_MIB = 192;
@@ -67,9 +66,7 @@ test.each(['/files', '/imports'])('a large upload to %s is refused before it has
 });
 
 test('a small file that unpacks past a limit is refused', async () => {
-  const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .jpeg()
-    .toBuffer();
+  const picture = await blankPicture().jpeg().toBuffer();
   const frame = picture.indexOf(Buffer.from([0xff, 0xc0]));
   for (const side of [5, 7]) picture.writeUInt16BE(60_000, frame + side);
   expect(await admin.refusal(filesApi.upload, { file: { name: 'a.jpg', bytes: picture } })).toMatchObject({

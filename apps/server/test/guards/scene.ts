@@ -14,10 +14,10 @@ import {
   peopleApi,
   threadsApi,
 } from '@laeretid/domain';
-import sharp from 'sharp';
 import { uploadPdf } from '../deletion/support';
 import {
   allRatings,
+  blankPicture,
   fillAndSubmit,
   newEmail,
   openOffice,
@@ -58,9 +58,7 @@ async function addNotes(contact: User, apprentice: User, contractId: string) {
 }
 
 async function addThreads(admin: User, contact: User, apprentice: User) {
-  const bytes = await sharp({ create: { width: 4, height: 4, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
+  const bytes = await blankPicture().png().toBuffer();
   const start = async (other: User, text: string) => {
     const { id: threadId } = await apprentice.call(threadsApi.create, {
       body: { subject: text, participantIds: [other.id] },

@@ -10,11 +10,10 @@ import {
   threadsApi,
   type MessageInput,
 } from '@laeretid/domain';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { writeNote } from '../follow-up/support';
 import { useOffices, withApprenticeship } from '../offices/support';
-import { type User } from '../support';
+import { blankPicture, type User } from '../support';
 
 const open = useOffices('2026-03-10');
 
@@ -25,10 +24,7 @@ const start = (starter: User, ...others: User[]) =>
 const say = (sender: User, thread: { id: string }, input: Partial<MessageInput> = {}) =>
   sender.call(messagesApi.send, { body: { threadId: thread.id, body: 'Hei', ...input } });
 const unread = async (user: User) => (await user.call(homeApi.get)).unreadMessages;
-const redSquare = () =>
-  sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
+const png = () => blankPicture().png().toBuffer();
 const offered = async (user: User) => (await user.call(threadsApi.participants)).items.map(({ id }) => id).sort();
 
 test('one may start a thread with the people one can see, one apprentice and one company at most', async () => {
@@ -129,7 +125,7 @@ test('a message holds up to 4,000 characters and an image, which only the thread
 
   const pdf = await apprentice.call(filesApi.upload, { file: { name: 'a.pdf', bytes: '%PDF-1.4\n text' } });
   await expect(say(apprentice, thread, { imageUrl: pdf.url })).rejects.toThrow('415');
-  const bytes = await redSquare();
+  const bytes = await png();
   const { url } = await apprentice.call(filesApi.upload, { file: { name: 'a.png', bytes } });
   expect((await say(apprentice, thread, { body: '', imageUrl: url })).imageUrl).toBe(url);
   const colleague = await office.addContact(company);
@@ -139,7 +135,7 @@ test('a message holds up to 4,000 characters and an image, which only the thread
 
 test("a message that is given a note's id cannot take the note's file", async () => {
   const { admin, contact, apprentice, contract } = await setUp();
-  const bytes = await redSquare();
+  const bytes = await png();
   const { url } = await admin.call(filesApi.upload, { file: { name: 'a.png', bytes } });
   const { id } = await writeNote(admin, contract, { attachmentUrl: url });
   await expect(say(contact, await start(contact, apprentice), { id, imageUrl: url })).rejects.toThrow('unknown_file');
