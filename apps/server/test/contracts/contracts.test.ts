@@ -5,6 +5,7 @@ import {
   deletionApi,
   evaluationsApi,
   historyApi,
+  homeApi,
 } from '@laeretid/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { writeNote } from '../follow-up/support';
@@ -223,4 +224,17 @@ test('a draft with notes keeps its apprentice, so that the notes never reach ano
   });
   expect(await admin.call(api.update, edit(emma))).toMatchObject({ apprenticeId: emma.id, positionPct: 80 });
   expect((await admin.refusal(api.discard, { id })).code).toBe('draft_has_notes');
+});
+
+test('the grant terms are for administrators, in the record, the list and on Home', async () => {
+  const terms = { scheme: 'Basis II', county: 'Vestland', grantsClaimedUntil: '2025-12-31' };
+  const { contract, contact, apprentice } = await office.addApprenticeship(terms);
+  expect(await office.admin.call(api.get, { id: contract.id })).toMatchObject(terms);
+
+  const hidden = { id: contract.id, scheme: null, county: null, grantsClaimedUntil: null };
+  for (const user of [contact, apprentice]) {
+    expect(await user.call(api.get, { id: contract.id })).toMatchObject(hidden);
+    expect((await user.call(api.list)).items).toMatchObject([hidden]);
+    expect(await user.call(homeApi.get)).toMatchObject({ contracts: [hidden] });
+  }
 });
