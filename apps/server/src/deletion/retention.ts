@@ -10,17 +10,26 @@ import {
   type PageQuery,
   type PurgeInput,
 } from '@laeretid/domain';
+import { sql, type SqlBool } from 'kysely';
 import type { Reading, Writing } from '../core';
 import { fetchPage } from '../database';
 import { erasePerson, purgeContracts } from './erase';
 import { contractsWithLastPayment, countKept, retentionYearsOf } from './kept';
 import { Tally } from './tally';
 
+// Were it purged first, the planner would pay the later contract for the days that this one has been paid for.
+const coversLaterContract = sql<SqlBool>`contracts."activatedAt" is not null and exists (
+  select 1 from contracts later
+  where later."apprenticeId" = contracts."apprenticeId" and later."activatedAt" is not null
+    and (later."startDate", later.id) > (contracts."startDate", contracts.id) and later."startDate" <= contracts."lastDay"
+)`;
+
 /** Only a contract that has ended has a last day. */
 const expiredContracts = (context: Reading, cutoff: IsoDate) =>
   context
     .see('contracts')
     .where('contracts.lastDay', '<', cutoff)
+    .where(sql<SqlBool>`not (${coversLaterContract})`)
     .where((eb) =>
       eb.not(
         eb.exists(

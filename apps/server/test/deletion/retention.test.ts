@@ -59,3 +59,22 @@ test('records expire five years after the year of the last payment, and go only 
   expect(await admin.call(homeApi.get)).toMatchObject({ grantPeriodsAwaitingClaim: left.length });
   expect(await readLedger(ledgerFile(server.services.settings.dataDir))).toHaveLength(2);
 });
+
+test("a contract that covers a later contract's days is purged after that one", async () => {
+  const server = await startTestServer({ today: '2026-03-10' });
+  onTestFinished(() => server.close());
+  const office = await openOffice(server);
+  const { company, apprentice, contract: first } = await office.addApprenticeship();
+  await office.admin.call(contractsApi.complete, { id: first.id, body: { date: '2026-01-31' } });
+  const second = await office.addContract(company, apprentice, { startDate: '2026-01-01' });
+  await office.admin.call(contractsApi.complete, { id: second.id, body: {} });
+
+  server.setClock('2032-01-01');
+  const { token } = await server.nobody.call(accountsApi.login, { body: { email: office.admin.email, password } });
+  const admin = new Client(server.url, token);
+  expect((await admin.refusal(retentionApi.purge, { body: { contractIds: [first.id] } })).code).toBe(
+    'still_to_be_kept',
+  );
+  await admin.call(retentionApi.purge, { body: { contractIds: [second.id] } });
+  expect((await admin.call(retentionApi.contracts)).items).toMatchObject([{ id: first.id }]);
+});
