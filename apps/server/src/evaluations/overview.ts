@@ -1,4 +1,4 @@
-import { isRunning, type ContractEvaluations, type EvaluationVersion } from '@laeretid/domain';
+import { contractTakesText, isRunning, type ContractEvaluations, type EvaluationVersion } from '@laeretid/domain';
 import { getContract } from '../contracts/queries';
 import type { Reading } from '../core';
 import { evaluationsOn, withParsedAreas } from './queries';
@@ -23,7 +23,7 @@ export async function getContractEvaluations(context: Reading, contractId: strin
     selfAssessmentsOn(context, contractId),
     upcomingEvaluation(context, contractId),
   ]);
-  const takesText = isRunning(contract.status) && !contract.apprenticeDeleted;
+  const takesText = isRunning(contract.status) && contractTakesText(contract);
   const upcomingIdIfSeen = evaluations.find(({ id }) => id === upcoming?.id)?.id ?? null;
   return {
     contractId,

@@ -1,6 +1,6 @@
 import {
+  contractTakesText,
   fileUrlOf,
-  hasEnded,
   type FollowUpPerson,
   type NextStep,
   type Note,
@@ -73,7 +73,7 @@ export function toNote(row: NamedNoteRow): Note {
     authorRole: row.authorRole,
     ...content,
     nextStep: content.nextStep && { ...content.nextStep, status },
-    readOnly: hasEnded(row.contractStatus) || row.apprenticeStatus === 'deleted',
+    readOnly: !contractTakesText({ status: row.contractStatus, apprenticeDeleted: row.apprenticeStatus === 'deleted' }),
     withdrawnAt: row.withdrawnAt,
     createdAt: row.createdAt,
     updatedAt: row.updatedAt,

@@ -24,9 +24,12 @@ export function assertContractOpen(contract: { status: ContractStatus }): void {
 }
 
 /** Notes and evaluation text need a contract that has not ended, and an apprentice who has not been erased. */
+export const contractTakesText = ({ status, apprenticeDeleted }: Pick<Contract, 'status' | 'apprenticeDeleted'>) =>
+  !hasEnded(status) && !apprenticeDeleted;
+
 export function assertContractTakesText(contract: Pick<Contract, 'status' | 'apprenticeDeleted'>): void {
   assertContractOpen(contract);
-  if (contract.apprenticeDeleted) refuse('apprentice_deleted');
+  if (!contractTakesText(contract)) refuse('apprentice_deleted');
 }
 
 export function assertContractAllows(contract: Contract, action: ContractAction): void {
