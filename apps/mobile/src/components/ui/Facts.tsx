@@ -15,7 +15,9 @@ export function Facts({ items }: { items: readonly (Fact | false)[] }) {
     <View style={styles.facts}>
       {facts.map(({ label, value, wide, long }) => (
         <View key={label} style={[styles.fact, { width: wide ? '100%' : isRoomy ? '33.3%' : long ? '100%' : '50%' }]}>
-          <Txt variant="supporting">{label}</Txt>
+          <Txt variant="supporting" style={styles.label}>
+            {label}
+          </Txt>
           {typeof value === 'object' ? (
             value
           ) : (
@@ -32,5 +34,6 @@ export function Facts({ items }: { items: readonly (Fact | false)[] }) {
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.lg },
   fact: { minWidth: Math.min(148 * textScale, 250), gap: 2, paddingRight: space.md, alignItems: 'flex-start' },
+  label: { maxWidth: '100%' },
   value: { maxWidth: '100%', fontWeight: '500' },
 });
