@@ -1,6 +1,6 @@
 import { messagesApi, threadsApi } from '@laeretid/domain';
-import sharp from 'sharp';
-import { expect, expectAccessible, test } from './support';
+import type { Request } from '@playwright/test';
+import { blankPicture, expect, expectAccessible, test } from './support';
 
 test('acceptance 9: message rules', async ({ office, openAs }) => {
   const { company, apprentice } = await office.addApprenticeship();
@@ -25,9 +25,7 @@ test('an apprentice and an instructor talk, with an image', async ({ office, ope
   await emma.getByRole('button', { name: 'Done' }).click();
   await emma.getByLabel('Subject').fill('Takstolen');
   await emma.getByRole('textbox', { name: 'Message' }).fill('Er dette riktig?');
-  const buffer = await sharp({ create: { width: 400, height: 300, channels: 3, background: 'tan' } })
-    .png()
-    .toBuffer();
+  const buffer = await blankPicture(400, 300).png().toBuffer();
   const chooser = emma.waitForEvent('filechooser');
   await emma.getByRole('button', { name: 'Choose file' }).click();
   await (await chooser).setFiles({ name: 'tak.png', mimeType: 'image/png', buffer });
@@ -70,8 +68,10 @@ test('a message that cannot be sent keeps its text, and a retry sends it once', 
 
   const sentBodies = async () =>
     (await contact.call(messagesApi.list, { query: { threadId: id } })).items.map(({ body }) => body);
-  await page.route('**/api/messages', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await Promise.all([page.waitForEvent('requestfailed', (request) => request.method() === 'POST'), send.click()]);
+  await page.route('**/api/messages', (route) => route.fetch().then(() => route.abort()));
+  const isSending = (request: Request) => request.method() === 'POST' && request.url().endsWith('/api/messages');
+  await Promise.all([page.waitForEvent('requestfailed', isSending), send.click()]);
+  await page.unroute('**/api/messages');
   expect(await sentBodies()).toHaveLength(1);
   await page.reload();
   await expect(box).toHaveValue('Kan jeg ta fri?');
