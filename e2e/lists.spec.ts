@@ -167,3 +167,20 @@ test("an apprentice's page keeps its own contract and tab while another's is ope
   await expect(page).toHaveURL(`/apprentices/${apprentice.id}?contract=${contract.id}`);
   await expect(shown).toHaveValue(contract.id);
 });
+
+test('Tab walks a long list in order, down and up again', async ({ office, openAs }) => {
+  const names = Array.from({ length: 60 }, (_, index) => `Firma ${index + 10}`);
+  for (const name of names) await office.addCompany(name);
+  const page = await openAs(office.admin, '/companies');
+  await page.getByRole('link', { name: /Firma 10/ }).focus();
+
+  const walk = async (key: string, expected: string[]) => {
+    for (const name of expected) {
+      await expect(page.getByText(name)).toBeAttached();
+      await page.keyboard.press(key);
+      await expect(page.locator(':focus')).toContainText(name);
+    }
+  };
+  await walk('Tab', names.slice(1));
+  await walk('Shift+Tab', names.slice(0, -1).reverse());
+});

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useListPlace } from '@/hooks/useListPlace';
+import { useRowOrder } from '@/hooks/useRowOrder';
 import { useViewport } from '@/hooks/useViewport';
 import { useWords } from '@/i18n';
 import { refreshScreen, type PagedList } from '@/services/api';
@@ -76,6 +77,7 @@ export function ListPage<Item extends { id: string }>({
   const [pulled, setPulled] = useState(false);
   const items = readableData(list) ?? [];
   const place = useListPlace(list);
+  const rowOrder = useRowOrder();
   const noMatches: BlankProps = {
     icon: 'search',
     title: t('common.noMatches.title'),
@@ -94,7 +96,7 @@ export function ListPage<Item extends { id: string }>({
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item, index }) => (
-          <View style={column}>
+          <View style={column} {...rowOrder(index)}>
             <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
               {renderRow(item)}
             </View>
