@@ -7,6 +7,7 @@ import { ActionButton, Callout, goBack, QueryGate, Txt } from '@/components/ui';
 import { keyboardStop } from '@/components/ui/keyboard';
 import { useColumn } from '@/components/ui/PageFrame';
 import { useWindowTitle } from '@/hooks/useWindowTitle';
+import { useRowOrder } from '@/hooks/useRowOrder';
 import { useWords } from '@/i18n';
 import { useIsOnline, useMe } from '@/services/api';
 import { markRead, useMessages } from '@/services/messages';
@@ -31,6 +32,7 @@ function useMarkRead(thread: OpenedThread, newestFirst: readonly Message[] = [])
 export function ThreadView({ thread }: { thread: OpenedThread }) {
   const { t, explain } = useWords();
   const me = useMe();
+  const rowOrder = useRowOrder();
   const column = useColumn('form');
   const list = useRef<FlashListRef<Message>>(null);
   const messages = useMessages(thread.id);
@@ -76,8 +78,8 @@ export function ThreadView({ thread }: { thread: OpenedThread }) {
               {...keyboardStop}
               data={[...newestFirst].reverse()}
               keyExtractor={({ id }) => id}
-              renderItem={({ item }) => (
-                <View style={column}>
+              renderItem={({ item, index }) => (
+                <View style={column} {...rowOrder(index)}>
                   <Bubble message={item} thread={thread} isLatest={item === newestFirst[0]} />
                 </View>
               )}
