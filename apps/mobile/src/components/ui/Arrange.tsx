@@ -11,7 +11,7 @@ export function Pile({ children, gap = 'lg' }: Props) {
 
 /** Children beside each other at their own widths, wrapping. */
 export function Inline({ children, gap = 'sm' }: Props) {
-  return <View style={[styles.wrap, styles.centred, { gap: space[gap] }]}>{children}</View>;
+  return <View style={[styles.wrap, styles.inline, { gap: space[gap] }]}>{children}</View>;
 }
 
 /** Equal columns that wrap when one would get narrower than `min`. */
@@ -28,6 +28,7 @@ export function Columns({ children, gap = 'lg', min = 220 }: Props & { min?: num
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap' },
-  centred: { alignItems: 'center' },
+  // Inside another row it would otherwise take the width of all its children, and never wrap.
+  inline: { alignItems: 'center', maxWidth: '100%' },
   column: { flexGrow: 1, flexShrink: 1 },
 });
