@@ -10,7 +10,7 @@ import {
 } from '@laeretid/domain';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
-import { expect, fillAndSubmit, sheetsOf, test } from './support';
+import { expect, fillAndSubmit, newOrgNumber, sheetsOf, test } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, label: string) => page.getByRole('textbox', { name: label, exact: true });
@@ -110,6 +110,41 @@ test('one apprentice goes from activation, through leave and a new company, to c
     { status: 'completed', startDate: addDays(today, -4), companyName: 'Nordlys Tre AS' },
   ]);
   expect(await office.evaluationsOf(contract)).toMatchObject([{ id, status: 'submitted' }]);
+});
+
+test('a new office adds the apprentice and the company from the contract form', async ({ office, openAs }) => {
+  const page = await openAs(office.admin, '/contracts/new', { width: 390 });
+  await field(page, 'Start date').fill(formatDate(addMonths(todayInOslo(), -22)));
+  await button(page, 'Add apprentice').click();
+  await field(page, 'Name').fill('Emma Solberg');
+  await field(page, 'E-mail').fill('emma@example.no');
+  await page.getByRole('dialog').getByLabel('Trade').selectOption('Kokkfaget');
+  await button(page, 'Invite').click();
+  await confirm(page, 'Done');
+  await button(page, 'Add company').click();
+  await field(page, 'Name').fill('Fjord Mat AS');
+  await field(page, 'Organisation number').fill(newOrgNumber());
+  await confirm(page, 'Save');
+  await button(page, 'Save draft').click();
+
+  await page.getByRole('link', { name: 'Edit contract' }).click();
+  await button(page, 'Activate').click();
+  await expect(page.getByRole('dialog')).toContainText('Emma Solberg at Fjord Mat AS');
+  const [{ id, updatedAt }] = (await office.admin.call(contractsApi.list)).items;
+  await office.admin.call(contractsApi.update, { id, body: { updatedAt, positionPct: 50 } });
+  await page.getByRole('dialog').getByRole('button', { name: 'Activate' }).click();
+  await expect(page.getByText('Changed by someone else — reload')).toBeVisible();
+  await button(page, 'Reload').click();
+  await expect(button(page, 'Reload')).toHaveCount(0);
+  await confirm(page, 'Activate');
+
+  await button(page, 'Mark as registered').click();
+  await expect(button(page, 'Mark as registered')).toHaveCount(0);
+  expect(await office.admin.call(contractsApi.get, { id })).toMatchObject({
+    status: 'active',
+    trade: 'Kokkfaget',
+    tradeTestRegisteredOn: todayInOslo(),
+  });
 });
 
 test('a running contract shows what it skips, and a new percentage asks from when', async ({ office, openAs }) => {

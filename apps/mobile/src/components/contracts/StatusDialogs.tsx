@@ -108,6 +108,7 @@ export function CancelDialog({ contract, onClose }: ContractDialogProps) {
       form={form}
       title={t('contracts.cancel.title')}
       label={t('contracts.cancel')}
+      cancelLabel={t('contracts.cancel.keep')}
       variant="destructive"
       onClose={onClose}
     >

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   list: { gap: space.xs },
   item: { flexDirection: 'row', gap: space.md, paddingLeft: space.sm },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
 });

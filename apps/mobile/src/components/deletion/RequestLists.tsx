@@ -68,5 +68,11 @@ export function RequestLists() {
 }
 
 const styles = StyleSheet.create({
-  answers: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
+  answers: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+  },
 });

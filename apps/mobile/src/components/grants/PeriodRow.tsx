@@ -64,7 +64,8 @@ type Props = {
 export function PeriodRow({ period, within }: Props) {
   const words = useWords();
   const { say, language } = words;
-  const isWide = useViewport().isDesktop && textScale < 1.5;
+  const { isDesktop } = useViewport();
+  const emphasis = within === 'claim' || within === 'review' ? 'label' : 'strong';
   const month = formatMonth(period.month, language);
   const name = within === 'office' ? `${period.apprenticeName}, ${month}` : month;
   const [working, story, difference] = [
@@ -74,8 +75,8 @@ export function PeriodRow({ period, within }: Props) {
   ];
 
   return (
-    <View role="group" aria-label={name} style={[styles.row, isWide && styles.wide]}>
-      <View style={[styles.facts, isWide && styles.fill]}>
+    <View role="group" aria-label={name} style={[styles.row, isDesktop && styles.wide]}>
+      <View style={[styles.facts, isDesktop && styles.fill]}>
         <View style={styles.heading}>
           {within === 'office' ? (
             <Touch
@@ -88,20 +89,20 @@ export function PeriodRow({ period, within }: Props) {
               <Txt variant="supporting">{period.companyName}</Txt>
             </Touch>
           ) : (
-            <Txt variant="strong" style={styles.name}>
+            <Txt variant={emphasis} style={styles.name}>
               {month}
             </Txt>
           )}
-          <Inline>
-            <Txt variant="strong" tone={period.amountNok === null ? 'attention' : undefined} style={styles.amount}>
+          <View style={[styles.heading, styles.figures]}>
+            <Txt variant={emphasis} tone={period.amountNok === null ? 'attention' : undefined} style={styles.amount}>
               {period.amountNok === null ? say(noRateWords) : kroner(period.amountNok)}
             </Txt>
             {within !== 'review' && (
-              <View style={isWide && styles.status}>
+              <View style={isDesktop && styles.status}>
                 <Pill label={say(grantStatusWords[period.status])} tone={statusTones[period.status]} />
               </View>
             )}
-          </Inline>
+          </View>
         </View>
         <View style={styles.details}>
           <Txt variant="supporting">{datesOf(period)}</Txt>
@@ -119,7 +120,7 @@ export function PeriodRow({ period, within }: Props) {
         )}
       </View>
       {within !== 'review' && (
-        <View style={isWide && styles.actions}>
+        <View style={isDesktop && styles.actions}>
           <PeriodActions period={period} name={name} linksToClaim={within !== 'claim'} />
         </View>
       )}
@@ -133,6 +134,7 @@ const styles = StyleSheet.create({
   facts: { gap: 2 },
   fill: { flex: 1 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  figures: { maxWidth: '100%' },
   name: { flexGrow: 1, flexShrink: 1 },
   link: { minHeight: measures.touch, justifyContent: 'center' },
   amount: { fontVariant: ['tabular-nums'] },

@@ -9,7 +9,7 @@ import { isZero } from './amounts';
 
 type Props = {
   label: string;
-  first: { title: string; minWidth: number };
+  nameTitle: string;
   rows: { key: string; name: string; href?: Href; totals: GrantTotals }[];
   total?: GrantTotals;
 };
@@ -17,10 +17,10 @@ type Props = {
 const amountsOf = (totals: GrantTotals) => [...grantStatuses.map((status) => totals[status]), totals.received];
 const figuresOf = (totals: GrantTotals) => amountsOf(totals).map(formatNok);
 
-/** Six columns need a desktop. Elsewhere each row lists its amounts that are not zero. */
-export function TotalsTable({ label, first, rows, total }: Props) {
+/** Six columns do not fit a phone, so there each row lists its amounts that are not zero. */
+export function TotalsTable({ label, nameTitle, rows, total }: Props) {
   const { t, say } = useWords();
-  const { isDesktop } = useViewport();
+  const { isRoomy, isDesktop } = useViewport();
   const titles = [...grantStatuses.map((status) => say(grantStatusWords[status])), t('grants.received')];
   const nameCell = (name: string, href?: Href) =>
     href ? (
@@ -33,7 +33,7 @@ export function TotalsTable({ label, first, rows, total }: Props) {
       <Txt variant="label">{name}</Txt>
     );
 
-  if (!isDesktop) {
+  if (!isRoomy) {
     const listed: Props['rows'] = total ? [...rows, { key: 'total', name: t('grants.total'), totals: total }] : rows;
     return (
       <View role="list" aria-label={label}>
@@ -59,7 +59,10 @@ export function TotalsTable({ label, first, rows, total }: Props) {
   return (
     <FiguresTable
       label={label}
-      columns={[first, ...titles.map((title) => ({ title, numeric: true, minWidth: 120 }))]}
+      columns={[
+        { title: nameTitle, minWidth: isDesktop ? 220 : 124 },
+        ...titles.map((title) => ({ title, numeric: true, minWidth: isDesktop ? 120 : 112 })),
+      ]}
       rows={rows.map(({ key, name, href, totals }) => ({ key, cells: [nameCell(name, href), ...figuresOf(totals)] }))}
       totals={total && [t('grants.total'), ...figuresOf(total)]}
     />

@@ -20,7 +20,7 @@ function CompanyTotals({ year }: { year: number }) {
         {(rows) => (
           <TotalsTable
             label={title}
-            first={{ title: t('companies.one'), minWidth: 220 }}
+            nameTitle={t('companies.one')}
             rows={rows.map((totals) => ({ key: totals.id, name: totals.companyName, totals }))}
           />
         )}
@@ -97,7 +97,7 @@ export function YearSummary() {
                 />
                 <TotalsTable
                   label={title}
-                  first={{ title: t('grants.month'), minWidth: 132 }}
+                  nameTitle={t('grants.month')}
                   rows={months.map((totals) => {
                     const key = monthOf(totals.month);
                     return { key, name: formatMonth(key, language), href: `/grants/months/${key}`, totals };

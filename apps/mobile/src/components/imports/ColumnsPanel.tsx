@@ -8,11 +8,10 @@ type Props = {
   report: ImportReport;
   chosen: ReadingChoices;
   onChoose: (choices: ReadingChoices) => void;
-  disabled: boolean;
 };
 
 /** How the file was understood, and the means to correct that. */
-export function ColumnsPanel({ report, chosen, onChoose, disabled }: Props) {
+export function ColumnsPanel({ report, chosen, onChoose }: Props) {
   const { t, say } = useWords();
   const [opened, setOpened] = useState(false);
   const has = (prefix: string) => report.problems.some(({ code }) => code.startsWith(prefix));
@@ -48,7 +47,6 @@ export function ColumnsPanel({ report, chosen, onChoose, disabled }: Props) {
           options={report.sheets.map((value) => ({ value, label: value }))}
           value={chosen.sheet ?? (has('import_several_sheets') ? '' : report.sheet)}
           onChange={(sheet) => sheet && onChoose({ sheet })}
-          disabled={disabled}
         />
       )}
       {report.dateOrder && (
@@ -60,7 +58,6 @@ export function ColumnsPanel({ report, chosen, onChoose, disabled }: Props) {
           ]}
           value={chosen.dateOrder ?? (report.dateOrder === 'unknown' ? '' : report.dateOrder)}
           onChange={(dateOrder) => dateOrder && onChoose({ dateOrder })}
-          disabled={disabled}
         />
       )}
       {isOpen ? (
@@ -76,7 +73,6 @@ export function ColumnsPanel({ report, chosen, onChoose, disabled }: Props) {
                 setOpened(true);
                 onChoose({ columns: { [letter]: choice || 'ignore' } });
               }}
-              disabled={disabled}
             />
           ))}
         </Columns>

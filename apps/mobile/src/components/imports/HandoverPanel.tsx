@@ -15,7 +15,6 @@ export function HandoverPanel({ flow, report }: { flow: ImportFlow; report: Impo
   const box = (name: keyof ImportDates) => ({
     optional: true,
     value: dates[name],
-    disabled: flow.importing,
     error: dates[name] && !isIsoDate(dates[name]) && typingIn !== name ? explain({ code: 'invalid_date' }) : undefined,
     onBlur: () => setTypingIn(undefined),
     onChange: (date: string) => {

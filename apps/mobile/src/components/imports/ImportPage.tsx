@@ -1,7 +1,7 @@
 import type { ImportReport } from '@laeretid/domain';
 import { ActionButton, ButtonGroup, Callout, Facts, PageFrame, Panel, Txt } from '@/components/ui';
 import { useWords } from '@/i18n';
-import { ApiFailure, describeFailure, reportFailure } from '@/services/api';
+import { ApiFailure, describeFailure } from '@/services/api';
 import { saveImportTemplate } from '@/services/imports';
 import { AfterwardsPanel } from './AfterwardsPanel';
 import { ColumnsPanel } from './ColumnsPanel';
@@ -52,9 +52,7 @@ function FilePanel({ flow }: { flow: ImportFlow }) {
           icon="upload"
           variant={report && !needsCorrecting ? 'outlined' : 'filled'}
           label={t(needsCorrecting ? 'imports.file.again' : file ? 'imports.file.another' : 'imports.file.choose')}
-          disabled={flow.importing}
-          // The button must not wait for the picker, which some browsers never report as closed.
-          onPress={() => void flow.pickFile().catch(reportFailure)}
+          onPress={flow.pickFile}
         />
         {!report && (
           <ActionButton
@@ -87,7 +85,7 @@ function Checked({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
           message={created.contracts > 0 ? t('imports.ready', { count: created.contracts }) : t('imports.nothingNew')}
         />
       )}
-      <ColumnsPanel report={report} chosen={flow.chosen} onChoose={flow.choose} disabled={flow.importing} />
+      <ColumnsPanel report={report} chosen={flow.chosen} onChoose={flow.choose} />
       {problems.length === 0 && notes.length > 0 && (
         <FindingsPanel
           title={t('imports.notes.title', { count: notes.length })}
@@ -100,13 +98,6 @@ function Checked({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
           <HandoverPanel flow={flow} report={report} />
           <Panel title={t('imports.confirm.title')} subtitle={t('imports.confirm.help')}>
             <Counts report={report} />
-            {flow.importing && (
-              <ImportProgress
-                sent={flow.sent}
-                work={t('imports.saving', { count: created.contracts })}
-                note={t('imports.saving.note')}
-              />
-            )}
             <ButtonGroup>
               <ActionButton
                 label={t('imports.confirm.action', { count: created.contracts })}
@@ -121,30 +112,48 @@ function Checked({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
   );
 }
 
+function DonePanel({ flow, report }: { flow: ImportFlow; report: ImportReport }) {
+  const { t } = useWords();
+  return (
+    <Panel title={t('imports.done.title')}>
+      <Counts report={report} />
+      <Txt>{t('imports.done.next')}</Txt>
+      <ButtonGroup>
+        <ActionButton icon="invite" label={t('imports.invites.title')} href="/import/invites" />
+        <ActionButton variant="outlined" label={t('imports.done.apprentices')} href="/apprentices" />
+        <ActionButton variant="text" label={t('imports.done.more')} onPress={flow.pickFile} />
+      </ButtonGroup>
+    </Panel>
+  );
+}
+
+function Step({ flow }: { flow: ImportFlow }) {
+  const { t } = useWords();
+  const { file, report, imported } = flow;
+  if (imported) return <DonePanel flow={flow} report={imported} />;
+  if (flow.importing && report) {
+    const work = t('imports.saving', { count: report.created.contracts });
+    return (
+      <Panel title={file?.name}>
+        <Counts report={report} />
+        <ImportProgress sent={flow.sent} work={work} note={t('imports.saving.note')} />
+      </Panel>
+    );
+  }
+  return (
+    <>
+      <FilePanel flow={flow} />
+      {report && <Checked flow={flow} report={report} />}
+      {!file && <AfterwardsPanel />}
+    </>
+  );
+}
+
 export function ImportPage() {
   const { t } = useWords();
-  const flow = useImport();
   return (
     <PageFrame title={t('imports.title')} subtitle={t('imports.subtitle')} width="form" back="/apprentices">
-      {flow.imported ? (
-        <Panel title={t('imports.done.title')}>
-          <Counts report={flow.imported} />
-          <Txt>{t('imports.done.next')}</Txt>
-          <ButtonGroup>
-            <ActionButton icon="invite" label={t('imports.invites.title')} href="/import/invites" />
-            <ActionButton variant="outlined" label={t('imports.done.apprentices')} href="/apprentices" />
-            <ActionButton
-              variant="text"
-              label={t('imports.done.more')}
-              onPress={() => void flow.pickFile().catch(reportFailure)}
-            />
-          </ButtonGroup>
-        </Panel>
-      ) : (
-        <FilePanel flow={flow} />
-      )}
-      {flow.report && <Checked flow={flow} report={flow.report} />}
-      {!flow.file && !flow.imported && <AfterwardsPanel />}
+      <Step flow={useImport()} />
     </PageFrame>
   );
 }

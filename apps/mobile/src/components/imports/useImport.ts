@@ -1,5 +1,6 @@
 import { isIsoDate, type DateOrder, type ImportColumn, type ImportReport } from '@laeretid/domain';
 import { useEffect, useState } from 'react';
+import { reportFailure } from '@/services/api';
 import type { PickedFile } from '@/services/files';
 import { checkImport, pickSpreadsheet, runImport, type ImportQuery } from '@/services/imports';
 
@@ -57,6 +58,14 @@ export function useImport() {
   const report = check?.file === file ? check?.report : undefined;
   const isChecking = !!file && (check?.file !== file || check.request !== request);
 
+  function takeFile(picked: PickedFile | undefined) {
+    if (!picked) return;
+    if (picked.name !== file?.name || check?.failure) setChoices({});
+    setSent(0);
+    setImported(undefined);
+    setFile(picked);
+  }
+
   async function confirm() {
     if (!file) return;
     setSent(0);
@@ -96,14 +105,8 @@ export function useImport() {
       ),
     chosen,
     checkAgain: () => setFile(file && { ...file }),
-    async pickFile() {
-      const picked = await pickSpreadsheet();
-      if (!picked) return;
-      if (picked.name !== file?.name || check?.failure) setChoices({});
-      setSent(0);
-      setImported(undefined);
-      setFile(picked);
-    },
+    // A button must not wait for the picker, which some browsers never report as closed.
+    pickFile: () => void pickSpreadsheet().then(takeFile, reportFailure),
   };
 }
 

@@ -122,6 +122,7 @@ export const contracts = {
   'contracts.resume.done': 'The contract is active again',
   'contracts.cancel': 'Cancel contract',
   'contracts.cancel.title': 'Cancel the contract?',
+  'contracts.cancel.keep': 'Keep the contract',
   'contracts.cancel.reasonHelp': 'The office and the apprentice can read this. The company cannot.',
   'contracts.cancel.done': 'The contract is cancelled',
   'contracts.complete': 'Complete',

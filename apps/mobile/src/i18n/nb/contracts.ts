@@ -122,6 +122,7 @@ export const contracts: typeof english = {
   'contracts.resume.done': 'Lærekontrakten er aktiv igjen',
   'contracts.cancel': 'Hev kontrakt',
   'contracts.cancel.title': 'Heve lærekontrakten?',
+  'contracts.cancel.keep': 'Behold kontrakten',
   'contracts.cancel.reasonHelp': 'Kontoret og lærlingen kan lese dette. Bedriften kan ikke.',
   'contracts.cancel.done': 'Lærekontrakten er hevet',
   'contracts.complete': 'Fullfør',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { AddCompanyDialog } from '@/components/companies/CompanyDialog';
 import { OnlyFor } from '@/components/shell';
 import { ActionButton, Callout, Filters, ListPage, ListRow } from '@/components/ui';
+import { useUnsettledPage } from '@/hooks/useKeptPage';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
 import { useWords } from '@/i18n';
 import { useCompanies } from '@/services/companies';
@@ -13,6 +14,7 @@ export default function CompaniesScreen() {
   const companies = useCompanies(q);
   const [adding, setAdding] = useState(false);
   const [added, setAdded] = useState<Organisation>();
+  useUnsettledPage(!!added);
 
   return (
     <OnlyFor roles={adminOnly}>
