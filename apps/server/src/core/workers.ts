@@ -29,7 +29,7 @@ export function startWorkers(services: Services, workerFile: URL): Workers {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: 60_000,
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    resourceLimits: { maxYoungGenerationSizeMb: 6 },
     atomics: 'disabled',
   });
   return {

@@ -68,8 +68,6 @@ async function whenFree(attempt: () => unknown): Promise<void> {
 async function rebuild(connection: Sqlite.Database): Promise<void> {
   if (connection.prepare(`select 1 from sqlite_schema where name = 'sqlite_stat4'`).get())
     await whenFree(() => connection.exec('delete from sqlite_stat4'));
-  // The working copy stays in memory, which is quicker and puts no personal data outside the data folder.
-  connection.pragma('temp_store = MEMORY');
   await whenFree(() => connection.exec('vacuum'));
   await whenFree(() => connection.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0);
 }

@@ -148,6 +148,13 @@ function writeFooters(doc: Doc, { title, language, madeOn }: Pdf): void {
   }
 }
 
+// Pages are held until their number is known, and pdfkit holds each drawing operation as an array of its own.
+// Unjoined, a claim of a thousand pages takes 400 MB.
+function joinOperations({ content }: PDFKit.PDFPage): void {
+  const stream = content as unknown as { buffer: Uint8Array[] };
+  stream.buffer = [Buffer.concat(stream.buffer)];
+}
+
 export function writePdf(pdf: Pdf): Promise<Buffer> {
   const doc = new PdfDocument({
     size: 'A4',
@@ -155,6 +162,11 @@ export function writePdf(pdf: Pdf): Promise<Buffer> {
     bufferPages: true,
     lang: pdf.language,
     info: { Title: pdf.title, Creator: 'Læretid' },
+  });
+  let filling = doc.page;
+  doc.on('pageAdded', () => {
+    joinOperations(filling);
+    filling = doc.page;
   });
   doc.registerFont('regular', fontFile('400Regular')).registerFont('bold', fontFile('700Bold'));
   writeText(doc, 'title', pdf.title, { after: pdf.subtitle ? 0 : 12 });
