@@ -74,3 +74,16 @@ test('the chosen tab is whole on the narrowest phone', async ({ office, openAs }
   const page = await openAs(office.admin, `/apprentices/${apprentice.id}/messages`, { width: 320, language: 'nb' });
   await expect(page.getByRole('tab', { name: 'Meldinger', selected: true })).toBeInViewport({ ratio: 0.99 });
 });
+
+test('Tab goes on from where a button stood that is gone', async ({ office, openAs }) => {
+  const { contract } = await office.addApprenticeship();
+  const page = await openAs(office.admin, `/contracts/${contract.id}`);
+  await page.getByRole('button', { name: 'Suspend' }).press('Enter');
+  await page.getByRole('dialog').getByRole('button', { name: 'Suspend' }).press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const resume = page.getByRole('button', { name: 'Resume' });
+  await expect(resume).toBeVisible();
+
+  await page.keyboard.press('Tab');
+  await expect(resume.locator('..').locator(':focus')).toHaveCount(1);
+});

@@ -1,6 +1,7 @@
 import { cloneElement, memo, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { PageShownContext, PageUnsettledContext } from '@/hooks/useKeptPage';
 import type { KeptPage } from './keptPages';
+import { useFocusPlace } from './useFocusPlace';
 
 const layer = {
   position: 'absolute',
@@ -40,6 +41,8 @@ export const PageLayer = memo(function PageLayer({ page: { id, route, content },
     const { focused } = left.current;
     (focused?.isConnected ? focused : box.current)?.focus({ preventScroll: true });
   }, [shown, route.key]);
+
+  useFocusPlace(box, shown);
 
   // The page is drawn as it was before it starts reading again.
   const reads = useDeferredValue(shown);
