@@ -9,8 +9,7 @@ import {
   todayInOslo,
 } from '@laeretid/domain';
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
-import { expect, fillAndSubmit, newOrgNumber, sheetsOf, test } from './support';
+import { blankPicture, expect, fillAndSubmit, newOrgNumber, sheetsOf, test } from './support';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, label: string) => page.getByRole('textbox', { name: label, exact: true });
@@ -174,9 +173,7 @@ test('a scan is attached and opened, the list is exported, and the company goes 
 }) => {
   const { contract, company, contact } = await office.addApprenticeship();
   const page = await openAs(office.admin, `/contracts/${contract.id}/edit`);
-  const buffer = await sharp({ create: { width: 60, height: 80, channels: 3, background: 'white' } })
-    .png()
-    .toBuffer();
+  const buffer = await blankPicture(60, 80).png().toBuffer();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose file').click();
   await (await chooser).setFiles({ name: 'kontrakt.png', mimeType: 'image/png', buffer });

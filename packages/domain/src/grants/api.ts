@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { adminOnly, defineEndpoints, fields, pageOf, pageQuery } from '../api';
+import { datedAction } from '../contracts';
 import {
   claimGroupSchema,
   claimInput,
   claimPreviewSchema,
   claimSelection,
   grantClaimSchema,
-  grantDateInput,
   grantOverviewSchema,
   grantPaymentInput,
   grantPeriodFilter,
@@ -75,7 +75,7 @@ export const grantPeriodsApi = defineEndpoints({
     response: pageOf(grantPeriodSchema),
   },
   get: { ...get, path: '/grant-periods/:id', summary: 'One grant period', response: grantPeriodSchema },
-  claim: { ...periodAction, path: '/grant-periods/:id/claim', summary: 'Mark a period claimed', body: grantDateInput },
+  claim: { ...periodAction, path: '/grant-periods/:id/claim', summary: 'Mark a period claimed', body: datedAction },
   pay: { ...periodAction, path: '/grant-periods/:id/pay', summary: 'Mark a period paid', body: grantPaymentInput },
   reject: {
     ...periodAction,
@@ -169,7 +169,7 @@ export const grantClaimsApi = defineEndpoints({
     ...post,
     path: '/grant-claims/:id/pay',
     summary: 'Mark every row that is still claimed as paid in full',
-    body: grantDateInput,
+    body: datedAction,
     response: grantClaimSchema,
   },
   document: {

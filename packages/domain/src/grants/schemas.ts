@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../api';
+import { datedAction } from '../contracts';
 import { reportAll } from '../problems';
 import { yearMonthField } from './months';
 import { grantStatuses, uncoveredCauses } from './status';
@@ -92,9 +93,8 @@ export const grantPeriodFilter = z.object({
 });
 export type GrantPeriodFilter = z.output<typeof grantPeriodFilter>;
 
-export const grantDateInput = z.object({ date: fields.clearable(fields.date) });
-export const grantPaymentInput = grantDateInput.extend({ receivedNok: fields.clearable(fields.money) });
-export const grantRejectionInput = grantDateInput.extend({ reason: fields.reason });
+export const grantPaymentInput = datedAction.extend({ receivedNok: fields.clearable(fields.money) });
+export const grantRejectionInput = datedAction.extend({ reason: fields.reason });
 /** `differenceNok` is the difference that was shown, so that nobody settles one unseen. */
 export const grantSettlementInput = z.object({ note: fields.reason, differenceNok: fields.text(20).optional() });
 
@@ -137,7 +137,7 @@ export const claimPreviewSchema = z.object({
 export type ClaimPreview = z.output<typeof claimPreviewSchema>;
 
 export const claimInput = claimSelection.safeExtend({
-  ...grantDateInput.shape,
+  ...datedAction.shape,
   fingerprint: fields.requiredText(100),
 });
 export type ClaimInput = z.output<typeof claimInput>;

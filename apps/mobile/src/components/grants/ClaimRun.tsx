@@ -1,6 +1,6 @@
 import {
   claimSelection,
-  grantDateInput,
+  datedAction,
   monthsInText,
   todayInOslo,
   type ClaimPreview,
@@ -37,7 +37,7 @@ type Reviewed = { selection: ClaimSelection; preview: ClaimPreview };
 function ConfirmClaim({ selection, preview, onClose }: Reviewed & { onClose: () => void }) {
   const { t, language } = useWords();
   const form = useSchemaForm({
-    schema: grantDateInput,
+    schema: datedAction,
     defaults: { date: todayInOslo() },
     save: ({ date }) => createClaim({ ...selection, date, fingerprint: preview.fingerprint }),
     onSaved: ({ id, number }) => {
