@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { adminOnly, defineEndpoints, fields, pageOf, pageQuery } from '../api';
-import { datedAction } from '../contracts';
+import { datedAction } from '../contracts/schemas';
 import {
   claimGroupSchema,
   claimInput,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../api';
-import { datedAction } from '../contracts';
+import { datedAction } from '../contracts/schemas';
 import { reportAll } from '../problems';
 import { yearMonthField } from './months';
 import { grantStatuses, uncoveredCauses } from './status';
