@@ -1,5 +1,5 @@
 import { deletionApi } from '@laeretid/domain';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support';
 
 test('Back returns to the same place in a long list, and the menu starts it from the top', async ({
@@ -65,6 +65,41 @@ test('a page that was left is out of reach and silent, and reads again when it i
 
   await openFromMenu(page, 'Contracts');
   await expect(page.getByRole('link', { name: /Active/ })).toHaveCount(2);
+});
+
+/** The title and chosen tab of the page that a press brings into sight, and the URL at that moment. */
+async function firstSight(page: Page, target: Locator) {
+  await page.evaluate(`void (globalThis.sight = new Promise((resolve) => {
+    const main = document.querySelector('main');
+    new MutationObserver(() => {
+      const text = (selector) => main.querySelector(':scope > :not([aria-hidden]) ' + selector)?.textContent;
+      resolve({ title: text('h1'), tab: text('[aria-selected=true]'), url: location.pathname });
+    }).observe(main, { subtree: true, attributeFilter: ['aria-hidden'] });
+  }))`);
+  await target.click();
+  return page.evaluate('sight');
+}
+
+test('a page that was left is in sight, with its own tab, before the router has moved', async ({ office, openAs }) => {
+  const { contract } = await office.addApprenticeship();
+  const page = await openAs(office.admin, '/follow-up');
+  await openFromMenu(page, 'Contracts');
+  await page.getByRole('link', { name: /Emma Solberg/ }).click();
+
+  expect(await firstSight(page, page.getByRole('button', { name: 'Back' }))).toEqual({
+    title: 'Contracts',
+    url: `/contracts/${contract.id}`,
+  });
+  await expect(page).toHaveURL('/contracts');
+
+  expect(await firstSight(page, page.getByRole('navigation').getByRole('link', { name: 'Follow-up' }))).toEqual({
+    title: 'Follow-up',
+    tab: 'Apprentices',
+    url: '/contracts',
+  });
+  await expect(page).toHaveURL('/follow-up');
+  await page.goBack();
+  await expect(page.getByRole('heading', { level: 1, name: 'Contracts' })).toBeVisible();
 });
 
 test('neither discarded text nor an open dialog comes back with a page', async ({ office, openAs }) => {

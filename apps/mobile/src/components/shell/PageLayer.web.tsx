@@ -15,10 +15,18 @@ const layer = {
 // Unlike `display: none` this keeps the layout, and it too takes the page out of the tab order and of Find.
 const hiddenLayer = { ...layer, contentVisibility: 'hidden', zIndex: -1 } as const;
 
-type Props = { page: KeptPage; shown: boolean; onDrop: (id: number) => void };
+type Props = {
+  page: KeptPage;
+  /** The visit that the page is in sight for. */
+  shownFor: string | undefined;
+  /** Whether the router is at this page, which it may reach a frame after the page is in sight. */
+  isCurrent: boolean;
+  onDrop: (id: number) => void;
+};
 
 /** Holds one mounted page. Back finds it as it was left, and a new visit starts at its top. */
-export const PageLayer = memo(function PageLayer({ page: { id, route, content }, shown, onDrop }: Props) {
+export const PageLayer = memo(function PageLayer({ page: { id, route, content }, shownFor, isCurrent, onDrop }: Props) {
+  const shown = shownFor !== undefined;
   const box = useRef<HTMLDivElement>(null);
   const left = useRef({ visit: route.key, scrolled: new Set<Element>(), focused: null as HTMLElement | null });
   const unsettled = useRef(0);
@@ -28,24 +36,24 @@ export const PageLayer = memo(function PageLayer({ page: { id, route, content },
   });
 
   useLayoutEffect(() => {
-    if (!shown && unsettled.current > 0) onDrop(id);
-  }, [shown, id, onDrop]);
+    if (!isCurrent && unsettled.current > 0) onDrop(id);
+  }, [isCurrent, id, onDrop]);
 
   useLayoutEffect(() => {
-    if (!shown) return;
-    if (left.current.visit !== route.key) {
+    if (shownFor === undefined) return;
+    if (left.current.visit !== shownFor) {
       for (const scroller of left.current.scrolled) scroller.scrollTop = 0;
-      left.current = { visit: route.key, scrolled: new Set(), focused: null };
+      left.current = { visit: shownFor, scrolled: new Set(), focused: null };
     }
     if (box.current?.contains(document.activeElement) || unsettled.current > 0) return;
     const { focused } = left.current;
     (focused?.isConnected ? focused : box.current)?.focus({ preventScroll: true });
-  }, [shown, route.key]);
+  }, [shownFor]);
 
   useFocusPlace(box, shown);
 
   // The page is drawn as it was before it starts reading again.
-  const reads = useDeferredValue(shown);
+  const reads = useDeferredValue(isCurrent);
 
   return (
     <div

@@ -1,3 +1,4 @@
+import { Link, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 /** Pages that show what the server holds. A form's own page or a wizard starts afresh at each visit. */
@@ -32,7 +33,7 @@ const keptRoutes = new Set([
 
 type Place = { name: string; params?: object; state?: { routes: readonly Place[] } };
 
-type Route = Place & { key: string };
+export type Route = Place & { key: string };
 
 export type Visit = { route: Route; content: ReactElement };
 
@@ -48,18 +49,30 @@ function innermost(place: Place): Place {
   return { name: `${place.name}/${page.name}`, params: { id, ...page.params } };
 }
 
-function addressOf(route: Route) {
-  const { name, params = {} } = innermost(route);
-  const given = Object.entries(params).filter(([, value]) => value !== undefined);
-  return JSON.stringify([name, given.sort()]);
+/** The same for any order of the filters. */
+function addressOfHref(href: string) {
+  const [path, query = ''] = href.split('?');
+  return `${path}?${query.split('&').sort().join('&')}`;
 }
 
-/** Puts the visited page first. It takes over the mounted page of the same visit, or else of the same address. */
+function addressOf(route: Route) {
+  const { name, params } = innermost(route);
+  const pathname = `/${name.replace(/\/?index$/, '')}`;
+  return addressOfHref(Link.resolveHref({ pathname, params } as Href));
+}
+
+const pageAt = (pages: readonly KeptPage[], address: string) => pages.find(({ route }) => addressOf(route) === address);
+
+export const pageOfHref = (pages: readonly KeptPage[], href: string) => pageAt(pages, addressOfHref(href));
+
+/** The mounted page of the same visit, or else of the same address. */
+export const pageOfVisit = (pages: readonly KeptPage[], route: Route) =>
+  pages.find((page) => page.route.key === route.key) ?? pageAt(pages, addressOf(route));
+
+/** Puts the visited page first. It takes over its mounted page, if there is one. */
 export function afterVisit(pages: readonly KeptPage[], route: Route, content: ReactElement, limit: number) {
   const kept = pages.filter((page) => page.route.key === route.key || keptRoutes.has(innermost(page.route).name));
-  const same =
-    kept.find((page) => page.route.key === route.key) ??
-    kept.find((page) => addressOf(page.route) === addressOf(route));
+  const same = pageOfVisit(kept, route);
   const id = same?.id ?? Math.max(0, ...pages.map((page) => page.id)) + 1;
   return [{ id, route, content }, ...kept.filter((page) => page !== same).slice(0, limit)];
 }

@@ -7,6 +7,7 @@ import { useWords } from '@/i18n';
 import { greatestScales, space, textScale, textSize } from '@/theme';
 import { ActionButton } from './ActionButton';
 import { Inline } from './Arrange';
+import { navigateTo } from './pageAhead';
 import { Pill, type PillProps } from './Pill';
 import { Txt } from './Txt';
 import { mayLeave } from './unsavedText';
@@ -21,7 +22,7 @@ export type PageTitleProps = {
 };
 
 export function goBack(fallback: Href) {
-  if (router.canGoBack()) router.back();
+  if (router.canGoBack()) navigateTo('back', () => router.back());
   else router.replace(fallback);
 }
 

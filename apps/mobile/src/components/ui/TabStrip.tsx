@@ -1,4 +1,4 @@
-import { Link, usePathname, type Href } from 'expo-router';
+import { Link, useIsFocused, usePathname, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { measures, palette, space } from '@/theme';
@@ -15,10 +15,18 @@ const MoreTabs = ({ side }: { side: 'back' | 'forward' }) => (
   </View>
 );
 
+/** The URL is another page's while this one is hidden, and the choice then stays as it was. */
+function useChosenIndex(tabs: Props['tabs']) {
+  const pathname = usePathname();
+  const inUrl = tabs.findIndex(({ href }) => Link.resolveHref(href).split('?')[0] === pathname);
+  const [chosen, setChosen] = useState(inUrl);
+  if (useIsFocused() && inUrl >= 0 && inUrl !== chosen) setChosen(inUrl);
+  return chosen;
+}
+
 /** Tabs that are sub-routes, so that each has its own URL. */
 export function TabStrip({ label, tabs }: Props) {
-  const pathname = usePathname();
-  const chosenIndex = tabs.findIndex(({ href }) => Link.resolveHref(href).split('?')[0] === pathname);
+  const chosenIndex = useChosenIndex(tabs);
   const scroll = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const chosen = useRef<View>(null);

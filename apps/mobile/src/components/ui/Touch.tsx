@@ -11,6 +11,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { palette } from '@/theme';
+import { navigateTo } from './pageAhead';
 import { mayLeave } from './unsavedText';
 
 export type TouchProps = Omit<PressableProps, 'style' | 'onPress'> & {
@@ -41,7 +42,7 @@ export function Touch({ href, via = 'push', onPress, role, style, activeStyle, .
     onPress?.();
     void mayLeave(() => {
       if (via === 'restart' && router.canDismiss()) router.dismissAll();
-      router[via === 'push' ? 'push' : 'replace'](href);
+      navigateTo({ href: Link.resolveHref(href) }, () => router[via === 'push' ? 'push' : 'replace'](href));
     });
   };
 
