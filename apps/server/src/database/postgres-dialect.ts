@@ -1,4 +1,5 @@
 import {
+  InsertQueryNode,
   OperatorNode,
   PostgresDialect,
   PostgresQueryCompiler,
@@ -6,9 +7,14 @@ import {
   type BinaryOperationNode,
   type FunctionNode,
   type ValueNode,
+  type ValuesNode,
 } from 'kysely';
 
 const SHORTEST_LIST_AS_ARRAY = 8;
+const FEWEST_ROWS_AS_JSON = 8;
+
+// PostgreSQL refuses half a surrogate pair in JSON, where the driver would send U+FFFD for it.
+const asJsonCell = (value: unknown) => (typeof value === 'string' ? value.toWellFormed() : value);
 
 class Compiler extends PostgresQueryCompiler {
   /** As one array, a page's ids give the same statement whatever their number. */
@@ -20,6 +26,25 @@ class Compiler extends PostgresQueryCompiler {
     this.visitNode(leftOperand);
     this.append(' = any(');
     this.appendValue(list.values);
+    this.append(')');
+  }
+
+  /** As one JSON value, many new rows need no parameter for each cell, and the statement is parsed once. */
+  protected override visitValues(node: ValuesNode): void {
+    const insert = this.parentNode && InsertQueryNode.is(this.parentNode) ? this.parentNode : undefined;
+    const { into, columns } = insert ?? {};
+    const rows = node.values;
+    if (!into || !columns || rows.length < FEWEST_ROWS_AS_JSON || !rows.every(PrimitiveValueListNode.is))
+      return super.visitValues(node);
+    const records = rows.map(({ values }) =>
+      Object.fromEntries(columns.map(({ column }, index) => [column.name, asJsonCell(values[index])])),
+    );
+    this.append('select ');
+    this.compileList(columns);
+    this.append(' from json_populate_recordset(null::');
+    this.visitNode(into);
+    this.append(', ');
+    this.appendValue(JSON.stringify(records));
     this.append(')');
   }
 
