@@ -1,4 +1,4 @@
-import { formatMonth, monthsAfter, todayInOslo } from '@laeretid/domain';
+import { formatMonth, monthsAfter, todayInOslo, yearOf } from '@laeretid/domain';
 import { router } from 'expo-router';
 import { ActionButton, Blank, Callout, Inline, Panel, QueryGate } from '@/components/ui';
 import { useUrlFilters } from '@/hooks/useUrlFilters';
@@ -55,7 +55,7 @@ function WhatWaits({ withoutRate }: { withoutRate: number }) {
 export function YearSummary() {
   const { t, language } = useWords();
   const [filters, setFilters] = useUrlFilters<{ year: string }>();
-  const year = Number(filters.year) || Number(todayInOslo().slice(0, 4));
+  const year = Number(filters.year) || yearOf(todayInOslo());
   const summary = useYearSummary(year);
   const title = t('grants.year.byMonth', { year });
   const monthOf = (month: number) => monthsAfter(`${year}-01`, month - 1);

@@ -1,6 +1,6 @@
 import { Navigator } from 'expo-router';
 import { cloneElement, useEffect, useEffectEvent, useState, type ComponentType } from 'react';
-import { offerPagesAhead } from '@/components/ui';
+import { offerPagesAhead, type PageTarget } from '@/components/ui';
 import { onErasure } from '@/services/api';
 import { afterVisit, pageOfHref, pageOfVisit, type KeptPage, type Route, type Visit } from './keptPages';
 import { PageLayer } from './PageLayer.web';
@@ -18,7 +18,7 @@ function KeptPages({ route, content, previous }: ShowProps) {
     setAhead(undefined);
   }
 
-  const showAhead = useEffectEvent((target: { href: string } | 'back') => {
+  const showAhead = useEffectEvent((target: PageTarget) => {
     const page = target === 'back' ? previous && pageOfVisit(pages, previous) : pageOfHref(pages, target.href);
     // Between the tabs of one layout the router stays on the page in sight.
     if (!page || page.route.name === route.name) return false;

@@ -18,7 +18,7 @@ export { TextBox, type TextBoxProps } from './inputs/TextBox';
 export { CheckBox, SwitchBox } from './inputs/Toggles';
 export { ListPage, PagedRows } from './ListPage';
 export { ListRow, RowGroup } from './ListRow';
-export { offerPagesAhead } from './pageAhead';
+export { offerPagesAhead, type PageTarget } from './pageAhead';
 export { PageFrame } from './PageFrame';
 export { goBack, type PageTitleProps } from './PageTitle';
 export { PageSection, Panel } from './Panel';

@@ -1,5 +1,7 @@
+export type PageTarget = { href: string } | 'back';
+
 /** Shows the mounted page that an address or Back leads to, and says whether there was one. */
-type ShowAhead = (target: { href: string } | 'back') => boolean;
+type ShowAhead = (target: PageTarget) => boolean;
 
 const holders = new Set<ShowAhead>();
 
@@ -9,7 +11,7 @@ export function offerPagesAhead(show: ShowAhead) {
 }
 
 /** The router's work takes longer than drawing a page that is still mounted, so such a page is drawn first. */
-export function navigateTo(target: Parameters<ShowAhead>[0], route: () => void) {
+export function navigateTo(target: PageTarget, route: () => void) {
   if ([...holders].some((show) => show(target))) requestAnimationFrame(() => setTimeout(route));
   else route();
 }
